@@ -1,0 +1,4 @@
+export * from "./fields.ts";
+export * from "./page.ts";
+export * from "./refusal.ts";
+export * from "./socket.ts";

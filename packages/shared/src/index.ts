@@ -1,0 +1,2 @@
+export * from "./accounts/index.ts";
+export * from "./common/index.ts";
