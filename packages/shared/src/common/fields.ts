@@ -31,6 +31,9 @@ export function typedText(label: string, min: number, max: number) {
 }
 
 export const SKILL_LEVELS = [2, 2.5, 3, 3.5, 4, 4.5, 5, 5.5] as const;
+const SKILL_RULE = "Skill runs from 2.0 to 5.5 in steps of 0.5";
 export const skillSchema = z
-  .literal(SKILL_LEVELS, "Skill runs from 2.0 to 5.5 in steps of 0.5")
-  .pipe(z.number());
+  .number(SKILL_RULE)
+  .min(2, SKILL_RULE)
+  .max(5.5, SKILL_RULE)
+  .multipleOf(0.5, SKILL_RULE);
