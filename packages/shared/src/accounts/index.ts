@@ -1,2 +1,3 @@
+export * from "./duty.ts";
 export * from "./profile.ts";
 export * from "./signIn.ts";

@@ -1,0 +1,5 @@
+import type { Feature } from "./feature.ts";
+import { accountsFeature } from "./modules/accounts/index.ts";
+
+/** A feature comes after those that it builds on. Deletion runs through the list backwards. */
+export const features: readonly Feature[] = [accountsFeature];

@@ -1,0 +1,36 @@
+import rateLimit from "@fastify/rate-limit";
+import type { FastifyInstance } from "fastify";
+
+import type { Deps } from "../deps.ts";
+import { mountSocket } from "../realtime/mountSocket.ts";
+import { mountRoute } from "./mountRoute.ts";
+import { describeError } from "./problems.ts";
+import { createThrottle, TooManyRequests } from "./rateLimits.ts";
+import { mountWebApp } from "./webApp.ts";
+
+export async function mountApi(app: FastifyInstance, deps: Deps) {
+  app.setErrorHandler((error, _request, reply) => {
+    if (error instanceof TooManyRequests) reply.header("retry-after", error.waitSeconds);
+    const [status, problem] = describeError(error, deps.reportFault);
+    return reply.code(status).type("application/json").send(problem);
+  });
+
+  // Clients often label an empty POST as JSON.
+  const parseJson = app.getDefaultJsonParser("error", "error");
+  app.addContentTypeParser<string>("application/json", { parseAs: "string" }, (request, text, done) =>
+    text ? parseJson(request, text, done) : done(null)
+  );
+
+  // The route's pattern, never its address: addresses hold coordinates, codes and link tokens.
+  app.addHook("onResponse", async (request, reply) => {
+    const { method, routeOptions } = request;
+    app.log.debug({ method, route: routeOptions.url, status: reply.statusCode, ms: reply.elapsedTime });
+  });
+
+  await app.register(rateLimit, { global: false });
+  const throttle = createThrottle(app);
+  await mountSocket(app, deps, throttle);
+  for (const route of deps.features.flatMap((feature) => feature.routes))
+    mountRoute(app, deps, throttle, route);
+  await mountWebApp(app, deps.settings.WEB_DIR);
+}

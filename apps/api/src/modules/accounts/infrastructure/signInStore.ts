@@ -1,0 +1,39 @@
+import { and, eq, gt, sql } from "drizzle-orm";
+
+import type { Db } from "../../../database/types.ts";
+import { signInCodes, tokens } from "./tables.ts";
+
+export function createSignInStore(db: Db) {
+  return {
+    async replaceCode(code: typeof signInCodes.$inferInsert) {
+      await db.insert(signInCodes).values(code).onConflictDoUpdate({ target: signInCodes.email, set: code });
+    },
+    /** Counts a try and returns the code in one step, so that guesses sent together are all counted. */
+    async tryCode(email: string) {
+      const [code] = await db
+        .update(signInCodes)
+        .set({ tries: sql`${signInCodes.tries} + 1` })
+        .where(eq(signInCodes.email, email))
+        .returning();
+      return code;
+    },
+    /** False when another request used it first. */
+    async useCode(email: string, codeHash: string) {
+      const used = await db
+        .delete(signInCodes)
+        .where(and(eq(signInCodes.email, email), eq(signInCodes.codeHash, codeHash)))
+        .returning();
+      return used.length > 0;
+    },
+    async addToken(token: typeof tokens.$inferInsert) {
+      await db.insert(tokens).values(token);
+    },
+    async findToken(hash: string, now: string) {
+      const [token] = await db
+        .select({ profileId: tokens.profileId, expiresAt: tokens.expiresAt })
+        .from(tokens)
+        .where(and(eq(tokens.hash, hash), gt(tokens.expiresAt, now)));
+      return token;
+    }
+  };
+}

@@ -1,0 +1,56 @@
+import Fastify, { LogController } from "fastify";
+
+import { createDeps } from "./createDeps.ts";
+import { openDatabase } from "./database/open.ts";
+import type { Database } from "./database/types.ts";
+import type { Deps } from "./deps.ts";
+import { features } from "./features.ts";
+import { mountApi } from "./http/mountApi.ts";
+import { scrubFault } from "./http/problems.ts";
+import { createMailer } from "./mailer.ts";
+import { createLocalBus } from "./realtime/bus.ts";
+import type { Settings } from "./settings.ts";
+
+const MAX_BODY_BYTES = 256 * 1024;
+
+export type Replacements = Partial<Pick<Deps, "now" | "sendMail" | "features"> & { database: Database }>;
+
+export async function startServer(settings: Settings, { database: given, ...services }: Replacements = {}) {
+  const database = given ?? (await openDatabase(settings));
+  const bus = createLocalBus();
+  const app = Fastify({
+    logger: { level: settings.LOG_LEVEL, base: null },
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: MAX_BODY_BYTES
+  });
+  const deps = createDeps(database.db, bus, {
+    settings,
+    features,
+    now: () => new Date(),
+    sendMail: createMailer(settings),
+    reportFault: (error) => app.log.error({ fault: scrubFault(error) }),
+    ...services
+  });
+
+  const stops: (() => unknown)[] = [];
+  async function close() {
+    await app.close();
+    for (const stop of stops) await stop();
+    await bus.close();
+    await database.close();
+  }
+
+  try {
+    app.get("/health", async () => ({ status: "ok" }));
+    await mountApi(app, deps);
+    for (const feature of deps.features) {
+      const stop = await feature.start?.(deps);
+      if (stop) stops.unshift(stop);
+    }
+    const url = await app.listen({ host: settings.HOST, port: settings.PORT });
+    return { url, app, deps, db: database.db, close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}
