@@ -1,2 +1,3 @@
 export * from "./accounts/index.ts";
 export * from "./common/index.ts";
+export * from "./venues/index.ts";
