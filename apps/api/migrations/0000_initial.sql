@@ -23,5 +23,41 @@ CREATE TABLE "tokens" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "venue_catalog" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"revision" integer NOT NULL,
+	"has_shipped" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "venue_memberships" (
+	"profile_id" uuid NOT NULL,
+	"venue_id" uuid NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "venue_memberships_profile_id_venue_id_pk" PRIMARY KEY("profile_id","venue_id")
+);
+--> statement-breakpoint
+CREATE TABLE "venues" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"city" text NOT NULL,
+	"region" text NOT NULL,
+	"court_count" integer,
+	"shared_court_count" integer NOT NULL,
+	"indoor" boolean NOT NULL,
+	"lit" boolean NOT NULL,
+	"members_only" boolean NOT NULL,
+	"added_by" uuid,
+	"sites" jsonb NOT NULL,
+	"revision" integer NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-CREATE INDEX "tokens_profile_id_index" ON "tokens" USING btree ("profile_id");
+ALTER TABLE "venue_memberships" ADD CONSTRAINT "venue_memberships_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venue_memberships" ADD CONSTRAINT "venue_memberships_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "venues" ADD CONSTRAINT "venues_added_by_profiles_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "tokens_profile_id_index" ON "tokens" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "venue_memberships_venue_id_index" ON "venue_memberships" USING btree ("venue_id");--> statement-breakpoint
+CREATE INDEX "venues_revision_index" ON "venues" USING btree ("revision");--> statement-breakpoint
+CREATE INDEX "venues_added_by_index" ON "venues" USING btree ("added_by");

@@ -19,6 +19,7 @@ const saveRows = (name, rows) => save(name, Papa.unparse(rows, { newline: "\n" }
 const round = (degrees) => Math.round(degrees * 1000) / 1000;
 const townKey = ({ name, state }) =>
   `${name
+    .normalize("NFKD")
     .toLowerCase()
     .replace(/\bsaint\b/, "st")
     .replace(/\W/g, "")},${state}`;

@@ -1,5 +1,6 @@
 import type { Feature } from "./feature.ts";
 import { accountsFeature } from "./modules/accounts/index.ts";
+import { venuesFeature } from "./modules/venues/index.ts";
 
 /** A feature comes after those that it builds on. Deletion runs through the list backwards. */
-export const features: readonly Feature[] = [accountsFeature];
+export const features: readonly Feature[] = [accountsFeature, venuesFeature];

@@ -12,6 +12,7 @@ const environmentSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must start with smtp:// or smtps://" }).optional(),
   MAIL_FROM: z.string().default("Pickleball Organizer <no-reply@localhost>"),
   WEB_DIR: z.string().default(shippedPath("apps/mobile/dist")),
+  VENUE_CATALOG: z.enum(["shipped", "none"]).default("shipped"),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error", "silent"]).default("info")
 });
 

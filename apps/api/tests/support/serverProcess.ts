@@ -8,7 +8,7 @@ import { createClient, eventually, signUpAt } from "./client.ts";
 export async function spawnServer(environment) {
   const child = spawn(process.execPath, ["--import", "tsx", "apps/api/src/main.ts"], {
     cwd: shippedPath(""),
-    env: { PATH: process.env.PATH, PORT: "0", ...environment }
+    env: { PATH: process.env.PATH, PORT: "0", VENUE_CATALOG: "none", ...environment }
   });
   const exited = once(child, "close");
   let output = "";

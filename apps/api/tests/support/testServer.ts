@@ -12,7 +12,13 @@ export const makeScratchFolder = () => mkdtempSync(join(tmpdir(), "pickleball-")
 /** The real server on a loopback port, with an empty database, a mailbox and a clock that can be moved. */
 export async function startTestServer({ environment = {}, ...replacements } = {}) {
   const DATA_DIR = makeScratchFolder();
-  const settings = readSettings({ PORT: "0", LOG_LEVEL: "error", DATA_DIR, ...environment });
+  const settings = readSettings({
+    PORT: "0",
+    LOG_LEVEL: "error",
+    VENUE_CATALOG: "none",
+    DATA_DIR,
+    ...environment
+  });
   const mailbox = [];
   let aheadMs = 0;
   const server = await startServer(settings, {

@@ -1,6 +1,7 @@
 import * as z from "zod";
 
 import { idSchema, instantSchema, skillSchema, typedText } from "../common/index.ts";
+import { coarsenDegrees, geoPointSchema } from "../venues/geo.ts";
 
 export const profileSchema = z.object({
   id: idSchema,
@@ -25,8 +26,8 @@ export const profileChangeSchema = z
   .object({
     displayName: displayNameSchema,
     skill: skillSchema.nullable(),
-    homeLat: z.number().min(-90).max(90).nullable(),
-    homeLng: z.number().min(-180).max(180).nullable()
+    homeLat: geoPointSchema.shape.lat.overwrite(coarsenDegrees).nullable(),
+    homeLng: geoPointSchema.shape.lng.overwrite(coarsenDegrees).nullable()
   })
   .partial()
   .refine(

@@ -61,7 +61,9 @@ export const venuePageSchema = pageOf(venueSchema).extend({
   total: z.int(),
   /** The place that the text was taken to mean, and others that it could have meant. */
   place: placeSchema.nullable(),
-  otherPlaces: z.array(placeSchema)
+  otherPlaces: z.array(placeSchema),
+  /** Words that no venue at the place has. The items are then all the venues there. */
+  unmatched: z.string().nullable()
 });
 export type VenuePage = z.infer<typeof venuePageSchema>;
 
