@@ -1,21 +1,62 @@
+import { anneal } from "./anneal.ts";
+import { continueDesign } from "./designs.ts";
+import { chooseHorizon, playsWholeCycle } from "./horizon.ts";
+import { chunk, readNight, type Night } from "./night.ts";
+import { readPlan, writePlan } from "./plan.ts";
+import { priceNight } from "./prices.ts";
+import { Random, range } from "./random.ts";
+import { Schedule, leastScheduleCost } from "./schedule.ts";
 import type { RotationDraw, RotationRequest } from "./types.ts";
 
-/** Draws one round. It yields between slices of work, so that the caller can let other things run. */
+/**
+ * Draws one round, by planning the coming rounds together and returning the first. It yields every
+ * millisecond or two, so that the caller can let other work run. The same request gives the same draw.
+ */
 export function* searchRotation(request: RotationRequest): Generator<void, RotationDraw> {
-  const { players, courts, sideSize, history, avoid } = request;
-  const gameCount = Math.min(courts, Math.floor(players.length / (2 * sideSize)));
-  const queue = [...players]
-    .sort(
-      (a, b) =>
-        b.benchCount - a.benchCount || a.gamesPlayed - b.gamesPlayed || +b.satLastRound - +a.satLastRound
-    )
-    .map((player) => player.id);
-  const playing = queue.splice(0, gameCount * 2 * sideSize);
-  playing.splice(1, 0, ...playing.splice(1 + ((history.length + (avoid ? 1 : 0)) % (playing.length - 1))));
+  const night = readNight(request);
+  if (night.seatCount <= 0) return { games: [], bench: night.ids, plan: null };
+  const random = new Random(`${request.seed} ${night.history.length} ${night.rejected}`);
+  const prices = priceNight(night);
+  const horizon = chooseHorizon(night, prices);
+  const startFrom = (rounds: number[][]) => {
+    const orders = range(horizon).map((round) => completeOrder(rounds[round] ?? [], night.size, random));
+    return new Schedule(night, prices, orders);
+  };
   yield;
-  const games = Array.from({ length: gameCount }, () => ({
-    sideA: playing.splice(0, sideSize),
-    sideB: playing.splice(0, sideSize)
-  }));
-  return { games, bench: queue, plan: null };
+
+  const starts: Schedule[] = [];
+  const design = continueDesign(night, random);
+  if (design) {
+    const schedule = startFrom(design);
+    const inTurn = design[0]!.every((player, seat) => schedule.seats[seat] === player);
+    if (inTurn && playsWholeCycle(night) && (night.amongEquals || !night.doubles)) {
+      return toDraw(night, schedule.seats);
+    }
+    starts.push(schedule);
+  }
+  for (const rounds of readPlan(request.plan, night, random)) {
+    starts.push(startFrom(rounds));
+    yield;
+  }
+
+  const start = starts.reduce((a, b) => (b.cost() < a.cost() ? b : a));
+  const best = yield* anneal(start, leastScheduleCost(night, prices, horizon), random);
+  return toDraw(night, best.seats);
+}
+
+/** The usable part of a round's seats, then everyone else at random. */
+function completeOrder(seats: number[], size: number, random: Random): number[] {
+  const known = seats.filter((player) => Number.isInteger(player) && player >= 0 && player < size);
+  return [...new Set([...known, ...random.shuffled(range(size))])];
+}
+
+function toDraw(night: Night, places: Int32Array): RotationDraw {
+  const rounds = chunk([...places], night.size);
+  const ids = rounds[0]!.map((player) => night.ids[player]!);
+  const sides = chunk(ids.slice(0, night.seatCount), night.doubles ? 2 : 1);
+  return {
+    games: chunk(sides, 2).map(([sideA, sideB]) => ({ sideA: sideA!, sideB: sideB! })),
+    bench: ids.slice(night.seatCount),
+    plan: writePlan(rounds, night)
+  };
 }

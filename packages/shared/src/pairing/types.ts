@@ -1,4 +1,4 @@
-import * as z from "zod";
+import type { RotationPlan } from "./plan.ts";
 
 /** A player who is present and active now. `benchCount` includes any arrival credit. */
 export interface RotationPlayer {
@@ -13,20 +13,6 @@ export interface Matchup {
   sideA: string[];
   sideB: string[];
 }
-
-export const MAX_PLANNED_ROUNDS = 40;
-const MAX_PLAYERS = 256;
-
-/**
- * The coming rounds, as last searched. Each round lists positions in the request's players: court by
- * court, side A before side B, then the bench. Only a hint: a search checks it before using it.
- */
-export const rotationPlanSchema = z.object({
-  /** A hash of what the plan was made for, which tells when it has gone stale. */
-  key: z.int(),
-  rounds: z.array(z.array(z.int().min(0).max(MAX_PLAYERS)).max(MAX_PLAYERS)).max(MAX_PLANNED_ROUNDS)
-});
-export type RotationPlan = z.infer<typeof rotationPlanSchema>;
 
 export interface RotationRequest {
   players: RotationPlayer[];
