@@ -24,7 +24,7 @@ let gazetteer: Gazetteer | undefined;
 /** Read when first needed, and once for the whole process. */
 export function loadGazetteer(): Gazetteer {
   return (gazetteer ??= createGazetteer(
-    readRows("towns.csv").map((row) => ({ ...toSpot(row), population: Number(row[4]) })),
+    readRows("towns.csv").map((row) => ({ population: Number(row[4]), ...toSpot(row) })),
     readRows("zips.csv").map(([zip = "", ...row]) => ({ zip, ...toSpot(row) })),
     JSON.parse(readShipped("outlines.json"))
   ));

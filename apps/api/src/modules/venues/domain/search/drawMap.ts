@@ -79,9 +79,11 @@ function labelTowns(towns: Town[], view: MapView) {
   const labelled: Town[] = [];
   for (const town of towns) {
     if (labelled.length === MOST_TOWNS) break;
-    const collides = (other: Town) =>
-      Math.abs(other.lat - town.lat) < cell.lat && Math.abs(eastOf(other, town)) < 2 * cell.lng;
-    if (isInView(view, town, 0.5) && !labelled.some(collides)) labelled.push(town);
+    if (!isInView(view, town, 0.5)) continue;
+    const collides = labelled.some(
+      (other) => Math.abs(other.lat - town.lat) < cell.lat && Math.abs(eastOf(other, town)) < 2 * cell.lng
+    );
+    if (!collides) labelled.push(town);
   }
   return labelled.map((town) => toPlace(townPlace(town)));
 }

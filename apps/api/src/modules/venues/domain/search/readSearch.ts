@@ -59,11 +59,10 @@ export function readSearch({ index, gazetteer }: Catalog, text: string, from?: G
   // Text with no words in it matches nothing, but "pickleball near me" matches everything.
   if (words.length === 0) return { tiers: [text && !toKey(text) ? [] : index.all()], otherPlaces: [] };
 
-  const whole = index.match(words, "whole").map(({ venue }) => venue);
+  const matches = index.match(words, "whole");
+  const whole = matches.map(({ venue }) => venue);
   const key = toKey(text);
-  const exact = index
-    .match(toWords(text), "whole")
-    .flatMap((entry) => (entry.nameKey === key ? entry.venue : []));
+  const exact = matches.filter(({ nameKey }) => nameKey === key).map(({ venue }) => venue);
 
   const zipAt = words.findLastIndex(isZip);
   const [zip] = findZip(gazetteer, words[zipAt] ?? "");

@@ -42,6 +42,7 @@ export class VenueIndex {
     const postings = choices.map((words) => [...words].flatMap((word) => this.entriesByWord.get(word) ?? []));
     const sizeOf = (sets: Set<Entry>[]) => sets.reduce((sum, set) => sum + set.size, 0);
     const [rarest = []] = postings.sort((one, other) => sizeOf(one) - sizeOf(other));
+    if (typedWords.length === 1 && rarest.length === 1) return [...(rarest[0] ?? [])];
     const found = new Set<Entry>();
     for (const entries of rarest) {
       for (const entry of entries) {

@@ -1,0 +1,50 @@
+import { KM_PER_DEGREE, wrapLongitude, type GeoPoint, type MapView } from "@pickleball/shared";
+
+export interface MapSize {
+  width: number;
+  height: number;
+}
+
+export const COUNTRY_VIEW: MapView = { lat: 38.5, lng: -96, latSpan: 26, lngSpan: 62 };
+
+const RADIANS = Math.PI / 180;
+const clamp = (value: number, least: number, most: number) => Math.min(most, Math.max(least, value));
+
+/** Mercator's northing, in degrees of longitude. */
+export const toNorthing = (lat: number) => Math.asinh(Math.tan(lat * RADIANS)) / RADIANS;
+const toLatitude = (northing: number) => Math.atan(Math.sinh(northing * RADIANS)) / RADIANS;
+
+export function viewAround({ lat, lng }: GeoPoint, km: number): MapView {
+  const latSpan = (2 * km) / KM_PER_DEGREE;
+  return { lat, lng, latSpan, lngSpan: Math.min(360, latSpan / Math.cos(lat * RADIANS)) };
+}
+
+/** The view that holds `wanted` on a map of this shape. */
+export function fitView(wanted: MapView, { width, height }: MapSize): MapView {
+  const lat = clamp(wanted.lat, -75, 75);
+  const latPerLng = (Math.cos(lat * RADIANS) * height) / width;
+  const lngSpan = clamp(Math.max(wanted.lngSpan, wanted.latSpan / latPerLng), 0.002, 140);
+  return { lat, lng: wrapLongitude(wanted.lng), lngSpan, latSpan: Math.min(180, lngSpan * latPerLng) };
+}
+
+export function toPixel(view: MapView, { width, height }: MapSize, point: GeoPoint) {
+  const scale = width / view.lngSpan;
+  return {
+    x: width / 2 + wrapLongitude(point.lng - view.lng) * scale,
+    y: height / 2 - (toNorthing(point.lat) - toNorthing(view.lat)) * scale
+  };
+}
+
+export function dragView(view: MapView, { width }: MapSize, dx: number, dy: number): MapView {
+  const degrees = view.lngSpan / width;
+  return { ...view, lat: toLatitude(toNorthing(view.lat) + dy * degrees), lng: view.lng - dx * degrees };
+}
+
+export function zoomView(view: MapView, factor: number): MapView {
+  return { ...view, latSpan: view.latSpan / factor, lngSpan: view.lngSpan / factor };
+}
+
+/** The circle that takes in the whole view. */
+export function radiusOfView({ lat, latSpan, lngSpan }: MapView): number {
+  return Math.ceil((Math.hypot(latSpan, lngSpan * Math.cos(lat * RADIANS)) / 2) * KM_PER_DEGREE) + 1;
+}

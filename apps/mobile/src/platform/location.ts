@@ -1,0 +1,34 @@
+import * as Location from "expo-location";
+import { Linking } from "react-native";
+
+import { FIX_TIMEOUT_MS, type LocationOutcome } from "./locationOutcome";
+
+export const openLocationSettings: (() => Promise<void>) | undefined = () => Linking.openSettings();
+
+/** Never shows a prompt. */
+export async function isLocationAllowed(): Promise<boolean> {
+  return (await Location.getForegroundPermissionsAsync()).granted;
+}
+
+/** Asks for while-in-use permission if need be, then for one fix. */
+export async function locateDevice(precise = false): Promise<LocationOutcome> {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  try {
+    if (!(await Location.hasServicesEnabledAsync())) return { status: "servicesOff" };
+    const permission = await Location.requestForegroundPermissionsAsync();
+    if (!permission.granted) return { status: permission.canAskAgain ? "denied" : "blocked" };
+    const fix = await Promise.race([
+      Location.getCurrentPositionAsync({
+        accuracy: precise ? Location.Accuracy.High : Location.Accuracy.Balanced
+      }),
+      new Promise<null>((resolve) => (timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS)))
+    ]);
+    if (!fix) return { status: "noFix" };
+    const approximate = permission.android?.accuracy === "coarse" || permission.ios?.accuracy === "reduced";
+    return { status: "found", point: { lat: fix.coords.latitude, lng: fix.coords.longitude }, approximate };
+  } catch {
+    return { status: "noFix" };
+  } finally {
+    clearTimeout(timer);
+  }
+}
