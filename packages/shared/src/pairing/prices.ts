@@ -26,13 +26,13 @@ export function priceNight(night: Night): Prices {
       meeting: (count) => FAULT * count,
       // Put repeats off, in case the night ends early, and above all keep them out of consecutive games.
       surcharge: (count, a, b, lastMet) =>
-        count + (lastMet === lastGame[a] || lastMet === lastGame[b] ? 1.5 * FAULT : 0)
+        count + (lastMet === lastGame[a] || lastMet === lastGame[b] ? 6 * FAULT : 0)
     }),
     rivals: pricePairs(night, doubles ? [2, 3] : [], {
-      meeting: (count) => FAULT * (count < 2 ? count : 1.5 * count - 0.5),
+      meeting: (count) => FAULT * count,
       // An open-ended night puts repeats off, and any night prefers not to repeat the last round.
       surcharge: (count, _a, _b, lastMet) =>
-        (roundsLeft === null ? 6 * count : 0) + (lastMet === history.length - 1 ? 1 : 0)
+        (roundsLeft === null ? 6 * count ** 3 : 0) + (lastMet === history.length - 1 ? 1 : 0)
     })
   };
 }

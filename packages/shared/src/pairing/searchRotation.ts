@@ -8,6 +8,9 @@ import { Random, range } from "./random.ts";
 import { Schedule, leastScheduleCost } from "./schedule.ts";
 import type { RotationDraw, RotationRequest } from "./types.ts";
 
+/** Up to this many players of mixed skill, search completes a cycle of partners with closer games than a whist. */
+const MOST_SEARCHED_CYCLE = 17;
+
 /**
  * Draws one round, by planning the coming rounds together and returning the first. It yields every
  * millisecond or two, so that the caller can let other work run. The same request gives the same draw.
@@ -32,7 +35,7 @@ export function* searchRotation(request: RotationRequest): Generator<void, Rotat
     if (inTurn && playsWholeCycle(night) && (night.amongEquals || !night.doubles)) {
       return toDraw(night, schedule.seats);
     }
-    starts.push(schedule);
+    if (night.amongEquals || night.size > MOST_SEARCHED_CYCLE) starts.push(schedule);
   }
   for (const rounds of readPlan(request.plan, night, random)) {
     starts.push(startFrom(rounds));
