@@ -51,7 +51,10 @@ export function createCourier(ledger: Ledger, { post, deviceNow, later }: Courie
     const { outbox, confirmed, clockOffsetMs } = ledger.read();
     // No entry leaves with a time from a clock that was never checked.
     const commands = clockOffsetMs === null ? [] : takeBatch(outbox, batchSize);
-    const ids = [...new Set([...commands.map((it) => it.sessionId), ...staleIds])].slice(0, MAX_SYNC_SESSIONS);
+    const ids = [...new Set([...commands.map((it) => it.sessionId), ...staleIds])].slice(
+      0,
+      MAX_SYNC_SESSIONS
+    );
     const request = { commands, have: ids.map((id) => ({ id, version: confirmed[id]?.version ?? null })) };
     for (const id of ids) staleIds.delete(id);
     const sentAt = deviceNow();
@@ -95,7 +98,8 @@ export function createCourier(ledger: Ledger, { post, deviceNow, later }: Courie
   /** Resolves when everything is sent or the server can't be reached. It never rejects. */
   function flush(): Promise<void> {
     cancelRetry();
-    if (!running && (hasWork() || (ledger.isOpen() && ledger.read().clockOffsetMs === null))) running = drain();
+    if (!running && (hasWork() || (ledger.isOpen() && ledger.read().clockOffsetMs === null)))
+      running = drain();
     return running ?? Promise.resolve();
   }
 

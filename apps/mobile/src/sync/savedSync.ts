@@ -32,7 +32,9 @@ async function readSession(storage: SyncStorage, key: string): Promise<Session[]
 export async function loadSync(storage: SyncStorage, profileId: string): Promise<SavedSync> {
   const [row] = await storage.multiGet([queueKey(profileId)]);
   if (!row?.[1]) return EMPTY_SYNC;
-  const { sessionIds, ...queue }: Omit<SavedSync, "confirmed"> & { sessionIds: string[] } = JSON.parse(row[1]);
+  const { sessionIds, ...queue }: Omit<SavedSync, "confirmed"> & { sessionIds: string[] } = JSON.parse(
+    row[1]
+  );
   const sessions = await Promise.all(sessionIds.map((id) => readSession(storage, sessionKey(profileId, id))));
   return { ...queue, confirmed: Object.fromEntries(sessions.flat().map((session) => [session.id, session])) };
 }

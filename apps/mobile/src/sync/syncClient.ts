@@ -98,6 +98,7 @@ export function createSyncClient(ledger: Ledger, deps: SyncDeps) {
 
   return {
     ...courier,
+    profileId: actorId,
     send,
     find,
     findDue,

@@ -56,7 +56,10 @@ export const EMPTY_SYNC: SyncState = {
 export function withQueued(state: SyncState, command: OutboxCommand): SyncState {
   const last = state.outbox.at(-1);
   const isOutdated =
-    last?.type === "score" && last.status === "playing" && command.type === "score" && command.gameId === last.gameId;
+    last?.type === "score" &&
+    last.status === "playing" &&
+    command.type === "score" &&
+    command.gameId === last.gameId;
   return { ...state, outbox: [...(isOutdated ? state.outbox.slice(0, -1) : state.outbox), command] };
 }
 
@@ -85,7 +88,9 @@ function withConfirmed(state: SyncState, session: Session): SyncState {
   const idle = Object.keys(others).filter((id) => !state.outbox.some((command) => command.sessionId === id));
   for (const id of idle.reverse().slice(MAX_CACHED_SESSIONS - 1)) delete others[id];
   const formerIds = new Set(session.players.filter((player) => player.former).map((player) => player.id));
-  const deletedIds = (old?.players ?? []).flatMap((player) => (formerIds.has(player.id) && player.profileId) || []);
+  const deletedIds = (old?.players ?? []).flatMap(
+    (player) => (formerIds.has(player.id) && player.profileId) || []
+  );
   const confirmed = { ...others, [session.id]: session };
   const missingIds = state.missingIds.filter((id) => id !== session.id);
   return deletedIds.reduce(withoutPerson, { ...state, confirmed, missingIds });
@@ -97,7 +102,10 @@ function withoutCommands(state: SyncState, ids: string[]): SyncState {
 }
 
 /** Leaves the state alone unless the delta is the very next one. */
-export function withDelta(state: SyncState, { sessionId, version, change, commandIds }: SessionDelta): SyncState {
+export function withDelta(
+  state: SyncState,
+  { sessionId, version, change, commandIds }: SessionDelta
+): SyncState {
   const session = state.confirmed[sessionId];
   if (session?.version !== version - 1) return state;
   return withoutCommands(withConfirmed(state, { ...patchSession(session, change), version }), commandIds);
@@ -126,7 +134,9 @@ export function withReply(state: SyncState, { have }: SyncRequest, reply: SyncRe
   next = withOutcomes(next, reply.outcomes);
   const goneIds = reply.missingIds.filter((id) => !next.outbox.some((command) => command.sessionId === id));
   if (goneIds.length === 0) return next;
-  const confirmed = Object.fromEntries(Object.entries(next.confirmed).filter(([id]) => !goneIds.includes(id)));
+  const confirmed = Object.fromEntries(
+    Object.entries(next.confirmed).filter(([id]) => !goneIds.includes(id))
+  );
   return { ...next, confirmed, missingIds: [...new Set([...next.missingIds, ...goneIds])] };
 }
 

@@ -1,0 +1,28 @@
+import { Refusal, type SessionIntent } from "@pickleball/shared";
+import { useMemo } from "react";
+import Toast from "react-native-toast-message";
+
+import { useSyncClient } from "../../sync/SyncContext";
+
+/** Commands for one session. They show at once, with or without a signal. */
+export function useSessionCommands(sessionId: string) {
+  const client = useSyncClient();
+  return useMemo(
+    () => ({
+      /** Resolves to the next session, or rejects with a Refusal for the screen to show. */
+      send: (intent: SessionIntent) => client.send(sessionId, intent),
+      /** Shows a refusal as a toast, and resolves to whether it was done. */
+      async attempt(intent: SessionIntent) {
+        try {
+          await client.send(sessionId, intent);
+          return true;
+        } catch (error) {
+          if (!(error instanceof Refusal)) throw error;
+          Toast.show({ type: "error", text1: error.message });
+          return false;
+        }
+      }
+    }),
+    [client, sessionId]
+  );
+}
