@@ -81,7 +81,8 @@ function listContenders(session: Session, earlier: Round[]): Contender[] {
 
 export function* searchDraw(session: Session, command: DrawCommand): Generator<void, RoundDraw> {
   const rejected = command.type === "redraw" ? currentRound(session) : undefined;
-  const earlier = rejected ? session.rounds.slice(0, -1) : session.rounds;
+  // Games that this draw is about to void must not count towards it.
+  const earlier = rejected ? session.rounds.slice(0, -1) : closeOpenRounds(session, command.at).rounds;
   const players = listContenders(session, earlier);
   const draw = FORMATS[session.format].draw({ session, earlier, players, rejected });
   return "games" in draw ? draw : yield* draw;

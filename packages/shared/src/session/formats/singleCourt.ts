@@ -14,13 +14,13 @@ export function listCourtStyles(playerCount: number): CourtStyle[] {
 
 const oneGame = (lineup: Lineup): RoundDraw => ({ games: [lineup], bench: [] });
 
-/** The pairs of the latest game that had them, so that a swap or a substitute carries on. */
-function drawFixedPartners({ earlier, players, rejected }: DrawInput) {
-  const latestFirst = earlier.map((round) => round.games).reverse();
+/** The pairs that played longest ago or, to keep partners, most lately, so that a swap carries on. */
+function drawDoubles({ earlier, players, rejected }: DrawInput, keepsPartners: boolean) {
+  const latestFirst = earlier.map((round) => (keepsPartners ? round.games : countedGames(round))).reverse();
   return oneGame(
     pickCheapest(listSplits(players), (split) => [
       countRepeatedSides(split, rejected?.games ?? []),
-      ...latestFirst.map((games) => -countRepeatedSides(split, games))
+      ...latestFirst.map((games) => countRepeatedSides(split, games) * (keepsPartners ? -1 : 1))
     ])
   );
 }
@@ -44,9 +44,9 @@ export const singleCourt: Format = {
   draw(input) {
     const { session, players } = input;
     const style = listCourtStyles(players.length).find((it) => it === session.courtStyle);
-    if (style === "fixed_partners") return drawFixedPartners(input);
     if (style === "two_on_one") return drawTwoOnOne(input);
-    if (style !== "singles") return drawRotation(input, players.length === 4 ? 2 : 1);
+    if (players.length < 4) return drawRotation(input, 1);
+    if (style !== "singles") return drawDoubles(input, style === "fixed_partners");
     // If the two who sat always came on together, each would only ever meet one opponent.
     return drawRotation({ ...input, players: players.map((it) => ({ ...it, satLastRound: false })) }, 1);
   }
