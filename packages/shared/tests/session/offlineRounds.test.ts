@@ -131,3 +131,16 @@ test("a carried draw is checked", () => {
   assert.throws(() => carry([1, 2], [3, 77]), /not in this session/);
   assert.throws(() => carry([1], [3]), refusedAs("bad_draw"));
 });
+
+test("a substitution that comes too late for its game still lets the rounds after it in", async () => {
+  const server = started("single_court", 4);
+  const host = goOffline(server);
+  const { game } = server;
+  server.score(game, 11, 3, {}, by(id(1)));
+  host.run({ type: "substitute", gameId: game.id, outId: id(2), incoming: newPlayer(5) });
+  host.run({ type: "advance", afterRound: 1, voidUnfinished: true });
+  host.score(host.phone.game);
+  host.reconnect();
+  assert.deepEqual(server.session.rounds[0].games[0].sideA, game.sideA);
+  assert.deepEqual([server.game.id, server.game.scoreB], [host.phone.game.id, 7]);
+});

@@ -21,11 +21,8 @@ const refuse = (message: string, code: string) => new Refusal("conflict", messag
 const gameOf = (round: Round, id: string) => round.games.find((game) => lineupIds(game).includes(id));
 
 /** The server may have moved on from a game that was still being played where the change was queued. */
-function requireUnfinished(game: Game | undefined, { queued }: CommandContext) {
-  if (game && isGameOver(game) && !(queued && game.ending === "unfinished")) {
-    throw refuse(`The game on court ${game.court} is over, so its players can't change`, "game_over");
-  }
-}
+const isSettled = (game: Game, { queued }: CommandContext) =>
+  isGameOver(game) && !(queued && game.ending === "unfinished");
 
 /** Puts someone who was not in the draw on its bench, with the credit that a late arrival gets. */
 function enrol(session: Session, round: Round, playerId: string): Round {
@@ -49,7 +46,8 @@ function exchange(
   }
   const games = [a, b].flatMap((player) => gameOf(round, player.id) ?? []);
   if (games.length === 0) throw refuse(`Neither ${a.name} nor ${b.name} is on a court`, "not_in_game");
-  for (const game of games) requireUnfinished(game, context);
+  const over = games.find((game) => isSettled(game, context));
+  if (over) throw refuse(`The game on court ${over.court} is over, so its players can't change`, "game_over");
   const enrolled = enrol(session, enrol(session, round, a.id), b.id);
   const trade = (ids: string[]) => ids.map((id) => (id === a.id ? b.id : id === b.id ? a.id : id));
   const traded = games.map((game) => ({ ...game, sideA: trade(game.sideA), sideB: trade(game.sideB) }));
@@ -69,17 +67,22 @@ export function substitute(session: Session, command: CommandOf<"substitute">, c
   const { gameId, outId, incoming, outPresence = "left", at } = command;
   const { round, game } = requireGame(session, gameId);
   const outgoing = requirePlayer(session, outId);
-  if (gameOf(round, outId) !== game) throw refuse(`${outgoing.name} is not in that game`, "not_in_game");
   let next = withPlayer(session, { ...outgoing, presence: outPresence });
   if (typeof incoming !== "string") next = addPlayers(next, [incoming], at, context);
   const found = requirePlayer(next, typeof incoming === "string" ? incoming : incoming.id);
-  if (gameOf(round, found.id))
-    throw refuse(`${found.name} is already in a game this round`, "already_playing");
   const presence = found.former ? found.presence : "active";
   const player = { ...found, presence, teamId: found.teamId ?? outgoing.teamId };
+  next = requireRoom(withPlayer(next, player));
+
+  const isInGame = gameOf(round, outId) === game;
+  // Too late for this game, but one has still gone and the other come, and later queued rounds rely on it.
+  if (context.queued && (!isInGame || isSettled(game, context))) return next;
+  if (!isInGame) throw refuse(`${outgoing.name} is not in that game`, "not_in_game");
+  if (gameOf(round, player.id)) {
+    throw refuse(`${player.name} is already in a game this round`, "already_playing");
+  }
   const changed = exchange(next, round, outgoing, player, context);
-  const bench = changed.bench.filter((id) => id !== outId);
-  return requireRoom(withRounds(withPlayer(next, player), { ...changed, bench }));
+  return withRounds(next, { ...changed, bench: changed.bench.filter((id) => id !== outId) });
 }
 
 /** The game that was on that court takes this one's. Their positions stay, and with them the ladder. */
