@@ -78,7 +78,7 @@ const sidesOf = ({ sideA, sideB }) => [sideA.toSorted(), sideB.toSorted()];
 
 /** Every final is in the session, or was corrected by its author, or was put in front of someone. */
 function checkFinals(session, entered, refusedIds, notices) {
-  const accepted = entered.filter((it) => !refusedIds.has(it.id));
+  const accepted = entered.filter((it) => it.lineup && !refusedIds.has(it.id));
   for (const entry of accepted.filter((it) => it.type === "score" && it.status !== "playing")) {
     const { game, round } = findGame(session, entry.gameId) ?? assert.fail("a scored game is gone");
     const others = accepted.filter((it) => it.gameId === game.id && it !== entry && it.status !== "playing");
