@@ -107,7 +107,7 @@ test("a deleted person's name leaves the cached sessions and the queued commands
   phone.client.create(newSessionSchema.parse({ players }));
   const change = diffSessions(session, forgetPerson(session, players[0].profileId));
   phone.client.receive({ type: "standings", sessionId: id, version: 1, commandIds: [], change });
-  await phone.ledger.whenSaved();
+  await phone.ledger.save();
   assert.doesNotMatch([...phone.storage.rows.values()].join(), /Zelda/);
 });
 
