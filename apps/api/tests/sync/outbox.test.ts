@@ -84,6 +84,14 @@ test("an entry that spoils its whole request is singled out and shown, and the r
   assert.deepEqual(typesIn(phone.ledger.read().refused.map((entry) => entry.command)), ["start"]);
 });
 
+test("a mistyped session id is missing, and never travels with the entries", async () => {
+  const { phone, id } = await startGame();
+  void phone.client.catchUp(["not-an-id"]);
+  await phone.answer(reply());
+  assert.deepEqual(phone.call.request.have, [{ id, version: null }]);
+  assert.deepEqual(phone.ledger.read().missingIds, ["not-an-id"]);
+});
+
 test("a failed write is shown, and the next one saves everything", async () => {
   const { phone, id, score } = await startGame();
   const { multiSet } = phone.storage;

@@ -1,15 +1,10 @@
 import { createContext, useContext } from "react";
 
-import type { SyncClient } from "./syncClient";
+import type { ConnectedSync } from "./connectSync";
 
-export interface LiveSyncClient extends SyncClient {
-  /** Keeps a session up to date until the function that it returns is called. */
-  watch(sessionId: string): () => void;
-}
+export const SyncContext = createContext<ConnectedSync | null>(null);
 
-export const SyncContext = createContext<LiveSyncClient | null>(null);
-
-export function useSyncClient(): LiveSyncClient {
+export function useSyncClient(): ConnectedSync {
   const client = useContext(SyncContext);
   if (!client) throw new Error("Sessions are available only on the signed-in screens");
   return client;

@@ -1,4 +1,5 @@
 import {
+  idSchema,
   MAX_SYNC_COMMANDS,
   MAX_SYNC_SESSIONS,
   Refusal,
@@ -106,7 +107,10 @@ export function createCourier(ledger: Ledger, { post, deviceNow, later }: Courie
   return {
     flush,
     catchUp(sessionIds: string[]) {
-      for (const id of sessionIds) staleIds.add(id);
+      // An id from a mistyped link would spoil the whole request, and the entries in it.
+      const badIds = sessionIds.filter((id) => idSchema.safeParse(id).data !== id);
+      if (badIds.length > 0) ledger.update((it) => ({ ...it, missingIds: [...it.missingIds, ...badIds] }));
+      for (const id of sessionIds) if (!badIds.includes(id)) staleIds.add(id);
       return flush();
     }
   };

@@ -1,5 +1,5 @@
 import { findOwnPlayer, isSessionHost, type Session } from "@pickleball/shared";
-import { useEffect, useMemo } from "react";
+import { useMemo } from "react";
 import { shallowEqual, useSelector } from "react-redux";
 
 import { projectSession } from "../../sync/projection";
@@ -7,6 +7,7 @@ import { useSyncClient } from "../../sync/SyncContext";
 import type { SyncRoot } from "../../sync/syncSlice";
 
 import { useDueIntent } from "./useDueIntent";
+import { useLiveUpdates } from "./useLiveUpdates";
 
 /** "offline": it isn't on this phone and the server can't be reached. */
 export type SessionLoadStatus = "ready" | "loading" | "missing" | "offline";
@@ -35,7 +36,7 @@ export function useSession(sessionId: string) {
     [waiting]
   );
 
-  useEffect(() => client.watch(sessionId), [client, sessionId]);
+  useLiveUpdates(sessionId, session);
   useDueIntent(session);
 
   return {

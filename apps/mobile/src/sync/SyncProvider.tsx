@@ -1,0 +1,65 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { useEffect, useState, type ReactNode } from "react";
+import { AppState } from "react-native";
+import Toast from "react-native-toast-message";
+import { useStore } from "react-redux";
+
+import { askToNotify, raiseNotification } from "../platform/notifications";
+import { connectSync, type ConnectedSync } from "./connectSync";
+import { openLedger, type Ledger } from "./ledger";
+import { eraseSync } from "./savedSync";
+import type { ServerLink } from "./serverLink";
+import { SyncContext } from "./SyncContext";
+import type { SyncRoot } from "./syncSlice";
+
+/** Opening waits for the last closing, so that it reads what that wrote. */
+let latest: Promise<Ledger | void> = Promise.resolve();
+
+function closeLatest() {
+  return (latest = latest.then((ledger) => ledger?.close()).catch(() => {}));
+}
+
+/** For signing out on purpose and for deletion. After an expired token the outbox must be kept instead. */
+export async function forgetSyncData(profileId: string) {
+  await closeLatest();
+  await eraseSync(AsyncStorage, profileId);
+}
+
+interface SyncProviderProps {
+  profileId: string;
+  link: ServerLink;
+  children: ReactNode;
+}
+
+/** Wraps the signed-in screens, and shows them once this person's outbox and cache are read. */
+export function SyncProvider({ profileId, link, children }: SyncProviderProps) {
+  const store = useStore<SyncRoot>();
+  const [opened, setOpened] = useState<{ ledger: Ledger; client: ConnectedSync } | Error | null>(null);
+
+  useEffect(() => {
+    const ledger = closeLatest().then(() => openLedger(store, AsyncStorage, profileId));
+    latest = ledger;
+    const connecting = ledger.then((ledger) => {
+      const client = connectSync(ledger, link, { askPermission: askToNotify, raise: raiseNotification });
+      client.notifier.onReceive(({ title, body }) => Toast.show({ type: "info", text1: title, text2: body }));
+      const appState = AppState.addEventListener("change", (state) => {
+        void (state === "active" ? client.refresh() : ledger.save());
+      });
+      setOpened({ ledger, client });
+      void client.refresh();
+      return () => {
+        appState.remove();
+        client.disconnect();
+      };
+    }, setOpened);
+    return () => {
+      void connecting.then((disconnect) => disconnect?.());
+      void closeLatest();
+    };
+  }, [store, link, profileId]);
+
+  // Carrying on with an empty outbox would overwrite the one that couldn't be read.
+  if (opened instanceof Error) throw opened;
+  if (opened?.ledger.profileId !== profileId) return null;
+  return <SyncContext value={opened.client}>{children}</SyncContext>;
+}
