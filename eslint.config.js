@@ -53,8 +53,10 @@ export default tseslint.config(
     }
   },
   {
-    files: ["**/*.{js,cjs}"],
-    languageOptions: { globals: { process: "readonly", console: "readonly", URL: "readonly" } }
+    files: ["**/*.{js,cjs,mjs}"],
+    languageOptions: {
+      globals: { process: "readonly", console: "readonly", URL: "readonly", module: "readonly" }
+    }
   },
   {
     files: ["apps/api/src/**/*.ts", "packages/shared/src/**/*.ts"],

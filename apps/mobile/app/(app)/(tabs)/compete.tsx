@@ -1,0 +1,5 @@
+import { Screen } from "@/components/ui";
+
+export default function LeaguesPage() {
+  return <Screen place="tab" title="Leagues" />;
+}

@@ -1,0 +1,10 @@
+import { PageStack } from "@/components/shell/PageStack";
+import { SignedIn } from "@/components/shell/SignedIn";
+
+export default function SignedInLayout() {
+  return (
+    <SignedIn>
+      <PageStack />
+    </SignedIn>
+  );
+}

@@ -1,0 +1,16 @@
+const shippedAsModules =
+  "react-native|@react-native|expo|@expo|standard-navigation|@shopify|immer|react-redux|@reduxjs|uuid";
+
+export default {
+  preset: "jest-expo",
+  resolver: "react-native-worklets/jest/resolver.js",
+  testMatch: ["<rootDir>/tests/**/*.test.{ts,tsx}"],
+  testTimeout: 120_000,
+  moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
+  setupFiles: ["react-native-gesture-handler/jestSetup.js"],
+  setupFilesAfterEnv: ["<rootDir>/tests/support/deviceMocks.ts"],
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${shippedAsModules}))`,
+    "/node_modules/@react-native/babel-preset/"
+  ]
+};

@@ -1,0 +1,41 @@
+import { createApi, type BaseQueryFn } from "@reduxjs/toolkit/query/react";
+
+import { SERVER_URL } from "@/platform/serverUrl";
+import { tokenRefused, type AccountState } from "@/store/account";
+import { reachabilityChanged } from "@/store/connection";
+
+import { callServer, type ServerCall } from "./callServer";
+import type { Failure } from "./failure";
+
+interface StoreAccess {
+  dispatch(action: { type: string }): unknown;
+  getState(): unknown;
+}
+
+/** Calls the server as whoever is signed in, and tells the store what the answer says of the token and the signal. */
+export async function callAsViewer<Data>({ dispatch, getState }: StoreAccess, call: ServerCall) {
+  const readToken = () => (getState() as { account: AccountState }).account.token;
+  const token = readToken();
+  const answer = await callServer<Data>(SERVER_URL, token, call);
+  dispatch(reachabilityChanged(answer.error?.status !== 0));
+  if (token && answer.error?.code === "signed_out" && token === readToken()) dispatch(tokenRefused());
+  return answer;
+}
+
+const baseQuery: BaseQueryFn<string | ServerCall, unknown, Failure> = (call, store) =>
+  callAsViewer(store, typeof call === "string" ? { path: call } : call);
+
+/** Each feature adds its endpoints and tags in a file of its own. */
+export const api = createApi({
+  baseQuery,
+  refetchOnReconnect: true,
+  refetchOnMountOrArgChange: true,
+  tagTypes: [] as string[],
+  endpoints: () => ({})
+});
+
+/** Infinite-query options for any list that the server pages by cursor. */
+export const byCursor = {
+  initialPageParam: null as string | null,
+  getNextPageParam: (page: { nextCursor: string | null }) => page.nextCursor
+};

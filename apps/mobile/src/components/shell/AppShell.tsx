@@ -1,0 +1,43 @@
+import { SplashScreen } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { useEffect, useState } from "react";
+import { Provider } from "react-redux";
+
+import { Toasts } from "@/components/ui";
+import { watchConnection } from "@/realtime/keepSocketOpen";
+import { restoreAccount } from "@/store/accountStorage";
+import { createStore } from "@/store/createStore";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
+import { useBundledFonts } from "@/theme/useBundledFonts";
+
+import { PageStack } from "./PageStack";
+
+void SplashScreen.preventAutoHideAsync();
+
+function Pages() {
+  const dispatch = useAppDispatch();
+  const restored = useAppSelector((state) => state.account.restored);
+  const ready = useBundledFonts() && restored;
+
+  useEffect(() => {
+    void dispatch(restoreAccount());
+    return watchConnection(dispatch);
+  }, [dispatch]);
+
+  useEffect(() => {
+    if (ready) void SplashScreen.hideAsync();
+  }, [ready]);
+
+  return ready && <PageStack />;
+}
+
+export function AppShell() {
+  const [store] = useState(createStore);
+  return (
+    <Provider store={store}>
+      <StatusBar style="auto" />
+      <Pages />
+      <Toasts />
+    </Provider>
+  );
+}

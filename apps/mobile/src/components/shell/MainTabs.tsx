@@ -1,0 +1,43 @@
+import { Tabs } from "expo-router/js-tabs";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Icon, type IconName } from "@/components/ui";
+import { font, usePalette } from "@/theme";
+
+const TABS: { name: string; title: string; icon: IconName }[] = [
+  { name: "index", title: "Home", icon: "home" },
+  { name: "courts", title: "Venues", icon: "map-pin" },
+  { name: "compete", title: "Leagues", icon: "award" },
+  { name: "chats", title: "Messages", icon: "message-circle" },
+  { name: "profile", title: "Profile", icon: "user" }
+];
+
+export function MainTabs() {
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        sceneStyle: { backgroundColor: palette.background },
+        tabBarActiveTintColor: palette.accentText,
+        tabBarInactiveTintColor: palette.muted,
+        tabBarLabelStyle: { fontFamily: font.bold, fontSize: 12, lineHeight: 16 },
+        tabBarStyle: { height: 60 + bottom, backgroundColor: palette.card, borderColor: palette.border }
+      }}
+    >
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarIcon: ({ focused }) => (
+              <Icon name={icon} size={22} tone={focused ? "accentText" : "muted"} />
+            )
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

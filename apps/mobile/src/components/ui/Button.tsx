@@ -1,0 +1,92 @@
+import { ActivityIndicator } from "react-native";
+
+import { corner, target, usePalette, type Tone } from "@/theme";
+
+import { Icon, type IconName } from "./Icon";
+import { Text } from "./Text";
+import { Touchable, type TouchableProps } from "./Touchable";
+
+const TONES = { primary: "onAccent", secondary: "text", quiet: "accentText", danger: "danger" } as const;
+
+interface ButtonProps extends TouchableProps {
+  label: string;
+  /** One primary button a screen. */
+  kind?: keyof typeof TONES;
+  icon?: IconName;
+  busy?: boolean;
+  /** Shares its row equally with the others that grow. */
+  grow?: boolean;
+}
+
+export function Button({
+  label,
+  kind = "secondary",
+  icon,
+  busy,
+  grow,
+  disabled,
+  style,
+  ...rest
+}: ButtonProps) {
+  const palette = usePalette();
+  const isPrimary = kind === "primary";
+  const tone = TONES[kind];
+  return (
+    <Touchable
+      disabled={disabled || busy}
+      aria-busy={busy}
+      style={[
+        {
+          minHeight: isPrimary ? target.primary : target.other,
+          flexDirection: "row",
+          alignItems: "center",
+          justifyContent: "center",
+          gap: 8,
+          paddingHorizontal: 12,
+          paddingVertical: 8,
+          borderRadius: isPrimary ? corner.large : corner.medium
+        },
+        isPrimary && { backgroundColor: palette.accent },
+        !isPrimary &&
+          kind !== "quiet" && { backgroundColor: palette.card, borderWidth: 1, borderColor: palette.border },
+        grow && { flex: 1, alignSelf: "stretch" },
+        style
+      ]}
+      {...rest}
+    >
+      {busy ? (
+        <ActivityIndicator aria-hidden color={palette[tone]} />
+      ) : (
+        icon && <Icon name={icon} tone={tone} />
+      )}
+      <Text variant={isPrimary ? "heading" : "strong"} tone={tone} center>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface IconButtonProps extends TouchableProps {
+  icon: IconName;
+  /** What a screen reader says. */
+  label: string;
+  tone?: Tone;
+  outlined?: boolean;
+}
+
+export function IconButton({ icon, label, tone, outlined, style, ...rest }: IconButtonProps) {
+  const palette = usePalette();
+  return (
+    <Touchable
+      aria-label={label}
+      style={[
+        { alignItems: "center", justifyContent: "center", borderRadius: corner.medium },
+        outlined && { borderWidth: 1, borderColor: palette.border, backgroundColor: palette.card },
+        style
+      ]}
+      {...rest}
+    >
+      <Icon name={icon} tone={tone} size={22} />
+    </Touchable>
+  );
+}

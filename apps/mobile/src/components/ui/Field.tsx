@@ -1,0 +1,61 @@
+import type { ReactNode, Ref } from "react";
+import { TextInput, type TextInputProps } from "react-native";
+
+import { corner, font, target, usePalette } from "@/theme";
+
+import { Column, Row } from "./Layout";
+import { Text } from "./Text";
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  /** For a search box or a composer, whose placeholder says it all. A screen reader still says the label. */
+  hideLabel?: boolean;
+  hint?: string;
+  error?: string | null;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function Field({ label, hideLabel, hint, error, trailing, style, ...rest }: FieldProps) {
+  const palette = usePalette();
+  return (
+    <Column gap={4}>
+      {!hideLabel && (
+        <Text aria-hidden variant="small" tone="muted">
+          {label}
+        </Text>
+      )}
+      <Row>
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={palette.muted}
+          maxFontSizeMultiplier={2}
+          textAlignVertical={rest.multiline ? "top" : "center"}
+          style={[
+            {
+              flex: 1,
+              minWidth: 0,
+              minHeight: target.other,
+              padding: 12,
+              borderWidth: 1,
+              borderRadius: corner.medium,
+              borderColor: error ? palette.danger : palette.border,
+              backgroundColor: palette.card,
+              color: palette.text,
+              fontFamily: font.regular,
+              fontSize: 17
+            },
+            style
+          ]}
+          {...rest}
+        />
+        {trailing}
+      </Row>
+      {error || hint ? (
+        <Text role={error ? "alert" : undefined} variant="small" tone={error ? "danger" : "muted"}>
+          {error || hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}

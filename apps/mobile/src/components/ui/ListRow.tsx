@@ -1,0 +1,66 @@
+import { Children, Fragment, type ReactNode } from "react";
+import { View } from "react-native";
+
+import { target, usePalette, type Tone } from "@/theme";
+
+import { Card } from "./Card";
+import { Icon, type IconName } from "./Icon";
+import { Column, Row } from "./Layout";
+import { Text } from "./Text";
+import { Touchable } from "./Touchable";
+
+interface Props {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  tone?: Tone;
+  leading?: ReactNode;
+  /** Sits outside the tappable part, so it can be a control of its own. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+}
+
+export function ListRow({ title, detail, icon, tone, leading, trailing, onPress }: Props) {
+  const content = (
+    <Row gap={12} style={{ minHeight: target.primary, paddingVertical: 8 }}>
+      {icon ? <Icon name={icon} tone={tone ?? "muted"} /> : leading}
+      <Column gap={0} grow>
+        <Text variant="strong" tone={tone}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+        ) : null}
+      </Column>
+      {onPress && !trailing && <Icon name="chevron-right" tone="muted" />}
+    </Row>
+  );
+  return (
+    <Row>
+      <Column grow>{onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content}</Column>
+      {trailing}
+    </Row>
+  );
+}
+
+export function Divider() {
+  return <View style={{ height: 1, backgroundColor: usePalette().border }} />;
+}
+
+/** A short list of rows in one card. A long one takes a PagedList. */
+export function RowGroup({ children }: { children: ReactNode }) {
+  const rows = Children.toArray(children);
+  if (rows.length === 0) return null;
+  return (
+    <Card style={{ gap: 0, paddingVertical: 0 }}>
+      {Children.map(rows, (row, index) => (
+        <Fragment>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,18 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+
+import { PAGE_PADDING } from "@/theme";
+
+import { Divider } from "./ListRow";
+
+/** A long list. It goes in a Screen with `scrolls={false}`, and is imported by path to stay out of the first load. */
+export function PagedList<Item extends { id: string }>(props: FlashListProps<Item>) {
+  return (
+    <FlashList
+      keyExtractor={(item) => item.id}
+      keyboardShouldPersistTaps="handled"
+      ItemSeparatorComponent={Divider}
+      contentContainerStyle={{ paddingHorizontal: PAGE_PADDING, paddingBottom: PAGE_PADDING }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,121 @@
+import type { ReactNode } from "react";
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { corner, PAGE_PADDING, PAGE_WIDTH, usePalette } from "@/theme";
+
+import { Button, IconButton } from "./Button";
+import { Column, Row } from "./Layout";
+import { Note } from "./Note";
+import { SheetPanel } from "./SheetPanel";
+import { Text } from "./Text";
+import { Toasts } from "./Toasts";
+
+interface SheetProps {
+  title: string;
+  onClose(): void;
+  /** Stays at the bottom while the body scrolls. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** Open while it is rendered. iOS shows one at a time: replace it, or render the next one inside it. */
+export function Sheet({ title, onClose, footer, children }: SheetProps) {
+  const palette = usePalette();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={["portrait", "landscape"]}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.scrim }}>
+        <SheetPanel
+          onClose={onClose}
+          backdrop={
+            <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          }
+          style={{
+            width: "100%",
+            maxWidth: PAGE_WIDTH,
+            flexShrink: 1,
+            alignSelf: "center",
+            marginTop: top + 24,
+            paddingBottom: bottom,
+            borderTopLeftRadius: corner.large,
+            borderTopRightRadius: corner.large,
+            borderTopWidth: 1,
+            borderColor: palette.border,
+            backgroundColor: palette.background
+          }}
+          header={
+            <Row style={{ padding: 8, paddingLeft: PAGE_PADDING }}>
+              <Text role="heading" aria-level={2} variant="heading" grow>
+                {title}
+              </Text>
+              <IconButton icon="x" label="Close" tone="muted" onPress={onClose} />
+            </Row>
+          }
+        >
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={{ gap: 12, padding: PAGE_PADDING, paddingTop: 0 }}
+          >
+            {children}
+          </ScrollView>
+          {footer ? (
+            <Column gap={8} style={{ padding: PAGE_PADDING, paddingTop: 0 }}>
+              {footer}
+            </Column>
+          ) : null}
+        </SheetPanel>
+      </KeyboardAvoidingView>
+      <Toasts />
+    </Modal>
+  );
+}
+
+interface ConfirmProps extends Omit<SheetProps, "footer"> {
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+  busy?: boolean;
+  error?: string | null;
+  onConfirm(): unknown;
+}
+
+export function ConfirmSheet({
+  message,
+  confirmLabel,
+  cancelLabel = "Not now",
+  destructive,
+  busy,
+  error,
+  onConfirm,
+  children,
+  ...sheet
+}: ConfirmProps) {
+  const footer = (
+    <>
+      <Note tone="danger" text={error} />
+      <Button
+        kind={destructive ? "danger" : "primary"}
+        label={confirmLabel}
+        busy={busy}
+        onPress={() => onConfirm()}
+      />
+      <Button label={cancelLabel} onPress={sheet.onClose} />
+    </>
+  );
+  return (
+    <Sheet {...sheet} footer={footer}>
+      <Text>{message}</Text>
+      {children}
+    </Sheet>
+  );
+}

@@ -1,0 +1,6 @@
+export function watchNetwork(onChange: (connected: boolean) => void): () => void {
+  const listening = new AbortController();
+  for (const event of ["online", "offline"])
+    window.addEventListener(event, () => onChange(navigator.onLine), { signal: listening.signal });
+  return () => listening.abort();
+}

@@ -1,0 +1,40 @@
+import {
+  combineSlices,
+  configureStore,
+  createListenerMiddleware,
+  isAnyOf,
+  type ThunkDispatch,
+  type TypedStartListening,
+  type UnknownAction
+} from "@reduxjs/toolkit";
+
+import { api } from "@/api/api";
+import { keepSocketOpen } from "@/realtime/keepSocketOpen";
+
+import { accountClosed, accountSlice, tokenRefused } from "./account";
+import { keepAccountStored } from "./accountStorage";
+import { connectionSlice } from "./connection";
+
+const slices = combineSlices(accountSlice, connectionSlice, api);
+
+export type RootState = ReturnType<typeof slices>;
+export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;
+export type StartListening = TypedStartListening<RootState, AppDispatch>;
+
+const isSignOut = isAnyOf(accountClosed, tokenRefused);
+
+// One person's data must never show to the next.
+const reducer = (state: RootState | undefined, action: UnknownAction) =>
+  slices(state && isSignOut(action) ? { connection: state.connection } : state, action);
+
+export function createStore() {
+  const listeners = createListenerMiddleware<RootState, AppDispatch>();
+  for (const keep of [keepAccountStored, keepSocketOpen]) keep(listeners.startListening);
+  return configureStore({
+    reducer,
+    middleware: (defaults) =>
+      defaults({ immutableCheck: false, serializableCheck: false })
+        .prepend(listeners.middleware)
+        .concat(api.middleware)
+  });
+}

@@ -1,0 +1,16 @@
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock")
+);
+jest.mock("@react-native-community/netinfo", () =>
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock.js")
+);
+jest.mock("expo-crypto", () => jest.requireActual("node:crypto"));
+jest.mock("expo-secure-store", () => {
+  const keychain = new Map();
+  return {
+    getItemAsync: async (key) => keychain.get(key) ?? null,
+    setItemAsync: async (key, value) => void keychain.set(key, value),
+    deleteItemAsync: async (key) => void keychain.delete(key)
+  };
+});
+jest.mock("@/platform/serverUrl", () => ({ SERVER_URL: "https://server.test" }));
