@@ -7,7 +7,7 @@ import { reachabilityChanged } from "@/store/connection";
 import { callServer, type ServerCall } from "./callServer";
 import type { Failure } from "./failure";
 
-interface StoreAccess {
+export interface StoreAccess {
   dispatch(action: { type: string }): unknown;
   getState(): unknown;
 }

@@ -10,12 +10,13 @@ import {
 
 import { api } from "@/api/api";
 import { keepSocketOpen } from "@/realtime/keepSocketOpen";
+import { syncReducer } from "@/sync/syncSlice";
 
 import { accountClosed, accountSlice, tokenRefused } from "./account";
 import { keepAccountStored } from "./accountStorage";
 import { connectionSlice } from "./connection";
 
-const slices = combineSlices(accountSlice, connectionSlice, api);
+const slices = combineSlices(accountSlice, connectionSlice, api, { sync: syncReducer });
 
 export type RootState = ReturnType<typeof slices>;
 export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;

@@ -1,14 +1,15 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { router } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
 import { AppState } from "react-native";
 import Toast from "react-native-toast-message";
 import { useStore } from "react-redux";
 
-import { askToNotify, raiseNotification } from "../platform/notifications";
+import { askToNotify, onNotificationOpened, raiseNotification } from "../platform/notifications";
 import { connectSync, type ConnectedSync } from "./connectSync";
+import { createServerLink } from "./createServerLink";
 import { openLedger, type Ledger } from "./ledger";
 import { eraseSync } from "./savedSync";
-import type { ServerLink } from "./serverLink";
 import { SyncContext } from "./SyncContext";
 import type { SyncRoot } from "./syncSlice";
 
@@ -27,12 +28,11 @@ export async function forgetSyncData(profileId: string) {
 
 interface SyncProviderProps {
   profileId: string;
-  link: ServerLink;
   children: ReactNode;
 }
 
 /** Wraps the signed-in screens, and shows them once this person's outbox and cache are read. */
-export function SyncProvider({ profileId, link, children }: SyncProviderProps) {
+export function SyncProvider({ profileId, children }: SyncProviderProps) {
   const store = useStore<SyncRoot>();
   const [opened, setOpened] = useState<{ ledger: Ledger; client: ConnectedSync } | Error | null>(null);
 
@@ -40,7 +40,10 @@ export function SyncProvider({ profileId, link, children }: SyncProviderProps) {
     const ledger = closeLatest().then(() => openLedger(store, AsyncStorage, profileId));
     latest = ledger;
     const connecting = ledger.then((ledger) => {
-      const client = connectSync(ledger, link, { askPermission: askToNotify, raise: raiseNotification });
+      const client = connectSync(ledger, createServerLink(store), {
+        askPermission: askToNotify,
+        raise: raiseNotification
+      });
       client.notifier.onReceive(({ title, body }) => Toast.show({ type: "info", text1: title, text2: body }));
       const appState = AppState.addEventListener("change", (state) => {
         void (state === "active" ? client.refresh() : ledger.save());
@@ -56,7 +59,9 @@ export function SyncProvider({ profileId, link, children }: SyncProviderProps) {
       void connecting.then((disconnect) => disconnect?.());
       void closeLatest();
     };
-  }, [store, link, profileId]);
+  }, [store, profileId]);
+
+  useEffect(() => onNotificationOpened((sessionId) => router.navigate(`/session/${sessionId}`)), []);
 
   // Carrying on with an empty outbox would overwrite the one that couldn't be read.
   if (opened instanceof Error) throw opened;

@@ -7,16 +7,16 @@ import { PAGE_WIDTH } from "@/theme";
 
 import { Note } from "./Note";
 
-const drawAs = (tone: "done" | "danger"): ToastConfig[string] =>
-  function ToastNote({ text1, isVisible }) {
+const drawAs = (tone: "done" | "danger" | "muted"): ToastConfig[string] =>
+  function ToastNote({ text1, text2, isVisible }) {
     return (
       <View style={{ width: "92%", maxWidth: PAGE_WIDTH }}>
-        {isVisible && <Note tone={tone} text={text1} />}
+        {isVisible && <Note tone={tone} text={text2 ? `${text1}\n${text2}` : text1} />}
       </View>
     );
   };
 
-const config = { success: drawAs("done"), error: drawAs("danger") };
+const config = { success: drawAs("done"), error: drawAs("danger"), info: drawAs("muted") };
 
 export function Toasts() {
   return <Toast config={config} topOffset={useSafeAreaInsets().top + 8} />;
