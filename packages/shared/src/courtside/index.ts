@@ -1,0 +1,3 @@
+export * from "./rallyRecord.ts";
+export * from "./serve.ts";
+export * from "./spokenScore.ts";
