@@ -7,7 +7,8 @@ import {
   type SocketControlReply,
   type SyncReply
 } from "@pickleball/shared";
-import { v7 as timeOrderedId } from "uuid";
+
+import { newId } from "@/platform/newId";
 
 import type { Ledger } from "./ledger";
 import { createLocalNotifier } from "./notifier";
@@ -41,7 +42,7 @@ export function connectSync(ledger: Ledger, link: ServerLink, alerts: DeviceAler
   const client = createSyncClient(ledger, {
     post: (request) => link.call<SyncReply>("POST", "/sync", request),
     deviceNow: Date.now,
-    newId: (msecs) => timeOrderedId({ msecs }),
+    newId: (msecs) => newId({ msecs }),
     pause: createPause(),
     later
   });

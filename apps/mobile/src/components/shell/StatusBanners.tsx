@@ -1,27 +1,26 @@
-import { Icon } from "@/components/ui/Icon";
-import { Row } from "@/components/ui/Layout";
-import { Text } from "@/components/ui/Text";
+import { use } from "react";
+import { View } from "react-native";
+
 import { useAppSelector } from "@/store/hooks";
-import { usePalette } from "@/theme";
+import { SyncContext } from "@/sync/SyncContext";
+
+import { StatusStrip } from "./StatusStrip";
+import { SyncBanner } from "./SyncBanner";
 
 /** The strips above every screen's title. */
 export function StatusBanners() {
-  const palette = usePalette();
   const online = useAppSelector((state) => state.connection.online);
-  if (online) return null;
+  const isSyncing = use(SyncContext) !== null;
   return (
-    <Row
-      role="status"
-      style={{
-        justifyContent: "center",
-        padding: 8,
-        backgroundColor: palette.card,
-        borderBottomWidth: 1,
-        borderColor: palette.next
-      }}
-    >
-      <Icon name="wifi-off" tone="next" size={16} />
-      <Text variant="small">You're offline. Scores are kept on this phone.</Text>
-    </Row>
+    <View>
+      {!online && (
+        <StatusStrip
+          icon="wifi-off"
+          tone="next"
+          text={isSyncing ? "You're offline. Scores are kept on this phone." : "You're offline."}
+        />
+      )}
+      {isSyncing && <SyncBanner />}
+    </View>
   );
 }
