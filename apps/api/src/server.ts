@@ -9,6 +9,7 @@ import { mountApi } from "./http/mountApi.ts";
 import { scrubFault } from "./http/problems.ts";
 import { createMailer } from "./mailer.ts";
 import { createLocalBus } from "./realtime/bus.ts";
+import { connectRedis, createRedisBus } from "./realtime/redisBus.ts";
 import type { Settings } from "./settings.ts";
 
 const MAX_BODY_BYTES = 256 * 1024;
@@ -17,7 +18,8 @@ export type Replacements = Partial<Pick<Deps, "now" | "sendMail" | "features"> &
 
 export async function startServer(settings: Settings, { database: given, ...services }: Replacements = {}) {
   const database = given ?? (await openDatabase(settings));
-  const bus = createLocalBus();
+  const redis = settings.REDIS_URL ? await connectRedis(settings.REDIS_URL) : undefined;
+  const bus = redis ? await createRedisBus(redis) : createLocalBus();
   const app = Fastify({
     logger: { level: settings.LOG_LEVEL, base: null },
     logController: new LogController({ disableRequestLogging: true }),
@@ -37,12 +39,16 @@ export async function startServer(settings: Settings, { database: given, ...serv
     await app.close();
     for (const stop of stops) await stop();
     await bus.close();
+    redis?.disconnect();
     await database.close();
   }
 
   try {
-    app.get("/health", async () => ({ status: "ok" }));
-    await mountApi(app, deps);
+    app.get("/health", async () => {
+      await database.db.execute("select 1");
+      return { status: "ok" };
+    });
+    await mountApi(app, deps, redis);
     for (const feature of deps.features) {
       const stop = await feature.start?.(deps);
       if (stop) stops.unshift(stop);

@@ -1,14 +1,16 @@
 import rateLimit from "@fastify/rate-limit";
 import type { FastifyInstance } from "fastify";
+import type { Redis } from "ioredis";
 
 import type { Deps } from "../deps.ts";
 import { mountSocket } from "../realtime/mountSocket.ts";
 import { mountRoute } from "./mountRoute.ts";
+import { createOpenApiRoute } from "./openApi.ts";
 import { describeError } from "./problems.ts";
 import { createThrottle, TooManyRequests } from "./rateLimits.ts";
 import { mountWebApp } from "./webApp.ts";
 
-export async function mountApi(app: FastifyInstance, deps: Deps) {
+export async function mountApi(app: FastifyInstance, deps: Deps, redis?: Redis) {
   app.setErrorHandler((error, _request, reply) => {
     if (error instanceof TooManyRequests) reply.header("retry-after", error.waitSeconds);
     const [status, problem] = describeError(error, deps.reportFault);
@@ -27,10 +29,11 @@ export async function mountApi(app: FastifyInstance, deps: Deps) {
     app.log.debug({ method, route: routeOptions.url, status: reply.statusCode, ms: reply.elapsedTime });
   });
 
-  await app.register(rateLimit, { global: false });
+  // Scores must still go in while Redis is away. A code's tries are counted in the database.
+  await app.register(rateLimit, { global: false, redis, skipOnError: true });
   const throttle = createThrottle(app);
   await mountSocket(app, deps, throttle);
-  for (const route of deps.features.flatMap((feature) => feature.routes))
-    mountRoute(app, deps, throttle, route);
+  const routes = deps.features.flatMap((feature) => feature.routes);
+  for (const route of [...routes, createOpenApiRoute(routes)]) mountRoute(app, deps, throttle, route);
   await mountWebApp(app, deps.settings.WEB_DIR);
 }

@@ -5,6 +5,7 @@ export interface Bus {
   publish(topic: string, text: string): void;
   /** Returns the function that stops listening. */
   listen(topic: string, listener: (text: string) => void): () => void;
+  listTopics(): string[];
   close(): Promise<void>;
 }
 
@@ -19,6 +20,7 @@ export function createLocalBus(): Bus {
       emitter.on(topic, listener);
       return () => emitter.off(topic, listener);
     },
+    listTopics: () => emitter.eventNames().map(String),
     close: async () => void emitter.removeAllListeners()
   };
 }
