@@ -4,6 +4,7 @@ import type { NewPlayer } from "../contract/newSession.ts";
 import type { Session } from "../model/session.ts";
 import { isSessionMember, requireOpen, requireSessionHost, type CommandContext } from "./context.ts";
 import { isDrawCommand, isDrawNeeded, placeDraw, searchDraw, type DrawCommand } from "./drawing.ts";
+import { followWinners } from "./followWinners.ts";
 import { cancel, configure, finish } from "./lifecycle.ts";
 import { reassignCourt, substitute, swapPlayers } from "./lineups.ts";
 import { addPlayers, editPlayer, removePlayer, setPresence, setTeams } from "./roster.ts";
@@ -28,8 +29,7 @@ function applyDraw(session: Session, command: DrawCommand, context: CommandConte
   return placeDraw(session, command, step.value, context);
 }
 
-/** Gives the next session, which shares all that didn't change with this one, or throws a Refusal. */
-export function applyCommand(session: Session, sent: SessionCommand, context: CommandContext): Session {
+function carryOut(session: Session, sent: SessionCommand, context: CommandContext): Session {
   requireRight(session, sent, context);
   const command = sent.at > context.now ? { ...sent, at: context.now } : sent;
   if (isDrawCommand(command)) return applyDraw(session, command, context);
@@ -67,6 +67,10 @@ export function applyCommand(session: Session, sent: SessionCommand, context: Co
       return reassignCourt(session, command);
   }
 }
+
+/** Gives the next session, which shares all that didn't change with this one, or throws a Refusal. */
+export const applyCommand = (session: Session, command: SessionCommand, context: CommandContext) =>
+  followWinners(carryOut(session, command, context));
 
 /**
  * Draws the round that a command needs, awaiting `pause` between slices, and gives the command with that

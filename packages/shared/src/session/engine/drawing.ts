@@ -58,7 +58,7 @@ export function isDrawNeeded(session: Session, command: DrawCommand, now: string
   return true;
 }
 
-function listContenders(session: Session, earlier: Round[]): Contender[] {
+export function listContenders(session: Session, earlier: Round[]): Contender[] {
   const players = activePlayers(session);
   const tallyOf = tallyPlayers(earlier);
   const credits = creditArrivals(

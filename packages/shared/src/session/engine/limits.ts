@@ -20,7 +20,8 @@ export function findReachedLimit(session: Session, now: string): string | null {
 
 /** Why the session can't start, or can't have another round, if so. */
 export function findDrawObstacle(session: Session, now: string): string | null {
-  return findReachedLimit(session, now) ?? FORMATS[session.format].findObstacle(session);
+  const format = FORMATS[session.format];
+  return findReachedLimit(session, now) ?? format.findObstacle(session) ?? format.findWait?.(session) ?? null;
 }
 
 /** What auto-advance or a limit calls for now. It reads only the state, so it survives any restart. */

@@ -20,6 +20,14 @@ export function listRoundRobin(teamIds: string[]): Fixture[] {
   ]);
 }
 
+type Drawn = Record<keyof Fixture, string | null>;
+const pairKey = ({ teamA, teamB }: Drawn) => [teamA, teamB].sort().join();
+
+export function listUndrawn(teamIds: string[], drawn: Drawn[]): Fixture[] {
+  const keys = new Set(drawn.map(pairKey));
+  return listRoundRobin(teamIds).filter((fixture) => !keys.has(pairKey(fixture)));
+}
+
 /** The earliest fixtures that can be played at once. */
 export function takeSlot<Item extends Fixture>(fixtures: Item[], courts: number): Item[] {
   const slot: Item[] = [];
@@ -34,9 +42,9 @@ export function takeSlot<Item extends Fixture>(fixtures: Item[], courts: number)
 }
 
 /** A round robin in the fewest slots, each listed from court 1. A session draws these same slots as its rounds. */
-export function scheduleRoundRobin(teamIds: string[], courts: number): Fixture[][] {
+export function scheduleRoundRobin(teamIds: string[], courts: number, drawn: Drawn[] = []): Fixture[][] {
   const slots: Fixture[][] = [];
-  for (let left = listRoundRobin(teamIds); left.length > 0;) {
+  for (let left = listUndrawn(teamIds, drawn); left.length > 0;) {
     const slot = takeSlot(left, courts);
     slots.push(slot);
     left = left.filter((fixture) => !slot.includes(fixture));

@@ -21,6 +21,8 @@ export interface Format {
   ranking: RankingRule;
   /** Why no round can be drawn from those who are active, if so. */
   findObstacle(session: Session): string | null;
+  /** Why the next round must wait for a result, if so. */
+  findWait?(session: Session): string | null;
   /** A generator yields between slices of a long search. */
   draw(input: DrawInput): RoundDraw | Generator<void, RoundDraw>;
   /** True once a fixed list of games has all been drawn. */

@@ -1,17 +1,27 @@
 import { activePlayers, lineupIds } from "../engine/lookup.ts";
 import type { Round } from "../model/round.ts";
 import type { Session } from "../model/session.ts";
-import { listRoundRobin, takeSlot, type Fixture } from "./fixtures.ts";
+import type { SessionSettings } from "../model/settings.ts";
+import { readBracket } from "./bracket.ts";
+import { listUndrawn, takeSlot, type Fixture } from "./fixtures.ts";
 import type { DrawInput, Format } from "./format.ts";
 import { countRepeatedSides, pickCheapest } from "./splitFour.ts";
 
-const pairKey = ({ teamA, teamB }: { teamA: string | null; teamB: string | null }) =>
-  [teamA, teamB].sort().join();
+export const isKnockout = ({ format, teamSchedule }: Pick<SessionSettings, "format" | "teamSchedule">) =>
+  format === "team_rally" && teamSchedule === "single_elim";
 
 /** A void game is not drawn again: the host can still give it a result. */
 function listFixturesLeft(session: Session, rounds: Round[]): Fixture[] {
-  const drawn = new Set(rounds.flatMap((round) => round.games.map(pairKey)));
-  return listRoundRobin(session.teams.map((team) => team.id)).filter((it) => !drawn.has(pairKey(it)));
+  if (isKnockout(session)) {
+    return readBracket(session.teams, rounds).flatMap(({ game, teamA, teamB }) =>
+      !game && teamA && teamB ? [{ teamA, teamB }] : []
+    );
+  }
+  const teamIds = session.teams.map((team) => team.id);
+  return listUndrawn(
+    teamIds,
+    rounds.flatMap((round) => round.games)
+  );
 }
 
 function findShortTeams(session: Session) {
@@ -21,7 +31,7 @@ function findShortTeams(session: Session) {
 
 function findObstacle(session: Session) {
   const { teams, teamSchedule, rounds } = session;
-  if (teamSchedule !== "four_teams") return teams.length < 2 ? "A round robin needs at least 2 teams" : null;
+  if (teamSchedule !== "four_teams") return teams.length < 2 ? "Team play needs at least 2 teams" : null;
   if (teams.length !== 4) return `A team rally needs exactly 4 teams, and this has ${teams.length}`;
   const short = findShortTeams(session);
   // Once under way, a short team's games are still drawn, for the host to fill or forfeit.
@@ -30,7 +40,7 @@ function findObstacle(session: Session) {
 }
 
 /** The two with the fewest games; among equals, the pair that has played together least. */
-function pickSide({ earlier, players, rejected }: DrawInput, teamId: string) {
+export function pickSide({ earlier, players, rejected }: DrawInput, teamId: string) {
   const roster = players.filter((player) => player.teamId === teamId);
   if (roster.length <= 2) return roster.map((player) => player.id);
   const played = earlier
@@ -59,11 +69,23 @@ function draw(input: DrawInput) {
   return { games, bench: players.map((player) => player.id).filter((id) => !playing.has(id)) };
 }
 
+function isPlayedOut(session: Session) {
+  const { teams, rounds } = session;
+  if (rounds.length === 0) return false;
+  if (isKnockout(session)) return readBracket(teams, rounds).every((match) => match.game);
+  return listFixturesLeft(session, rounds).length === 0;
+}
+
+function findWait(session: Session) {
+  if (!isKnockout(session) || listFixturesLeft(session, session.rounds).length > 0) return null;
+  return "The next match is waiting for a winner: enter a final score or a forfeit";
+}
+
 export const teamPlay: Format = {
   label: "Team rally",
   ranking: "teams",
   findObstacle,
   draw,
-  isPlayedOut: (session) =>
-    session.rounds.length > 0 && listFixturesLeft(session, session.rounds).length === 0
+  findWait,
+  isPlayedOut
 };

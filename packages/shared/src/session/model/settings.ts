@@ -17,7 +17,7 @@ export const COURT_STYLES = ["rotate", "fixed_partners", "singles", "two_on_one"
 export type CourtStyle = (typeof COURT_STYLES)[number];
 
 /** "four_teams" is the team rally proper. Leagues and tournaments use the others, with 2 to 32 teams. */
-export const TEAM_SCHEDULES = ["four_teams", "round_robin"] as const;
+export const TEAM_SCHEDULES = ["four_teams", "round_robin", "single_elim"] as const;
 export type TeamSchedule = (typeof TEAM_SCHEDULES)[number];
 
 export const GAME_TARGETS = [11, 15, 21] as const;

@@ -1,7 +1,9 @@
 import type { StandingRow } from "../contract/routes.ts";
+import { findBracketPlace, readBracket } from "../formats/bracket.ts";
 import { FORMATS } from "../formats/index.ts";
+import { isKnockout } from "../formats/teams.ts";
 import type { Session } from "../model/session.ts";
-import type { SessionFormat } from "../model/settings.ts";
+import type { SessionFormat, TeamSchedule } from "../model/settings.ts";
 import { RANKING_EXPLANATIONS, rankResults, type GameResult } from "./rank.ts";
 
 /** The finals that count: for the teams in a team format, and otherwise for the players. */
@@ -12,9 +14,17 @@ export function listSessionResults({ status, rounds }: Pick<Session, "status" | 
     .map((game) => (game.teamA && game.teamB ? { ...game, sideA: [game.teamA], sideB: [game.teamB] } : game));
 }
 
+function placeTeams({ teams, rounds, status }: Session, results: GameResult[]): StandingRow[] {
+  const matches = readBracket(teams, status === "cancelled" ? [] : rounds);
+  return rankResults(teams, results, "teams")
+    .map((row) => ({ ...row, ...findBracketPlace(matches, row.id) }))
+    .sort((a, b) => a.rank - b.rank);
+}
+
 export function rankSession(session: Session): StandingRow[] {
   const { ranking } = FORMATS[session.format];
   const results = listSessionResults(session);
+  if (isKnockout(session)) return placeTeams(session, results);
   if (ranking === "teams") return rankResults(session.teams, results, ranking);
   const hasPlayed = (id: string) =>
     results.some((game) => game.sideA.includes(id) || game.sideB.includes(id));
@@ -22,4 +32,7 @@ export function rankSession(session: Session): StandingRow[] {
   return rankResults(entrants, results, ranking);
 }
 
-export const explainRanking = (format: SessionFormat) => RANKING_EXPLANATIONS[FORMATS[format].ranking];
+export const explainRanking = (format: SessionFormat, teamSchedule: TeamSchedule = "four_teams") =>
+  isKnockout({ format, teamSchedule })
+    ? "Ranked by how far each team got. Teams that went out at the same stage share a place."
+    : RANKING_EXPLANATIONS[FORMATS[format].ranking];

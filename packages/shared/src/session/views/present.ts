@@ -63,6 +63,6 @@ export function toSpectatorView(session: Session): SpectatorView {
     games: games.sort((a, b) => a.court - b.court),
     bench: round?.bench.map(nameOf) ?? [],
     standings: rankSession(session).map((row, index) => ({ ...row, id: String(index) })),
-    standingsRule: explainRanking(format)
+    standingsRule: explainRanking(format, session.teamSchedule)
   };
 }

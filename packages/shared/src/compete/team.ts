@@ -1,0 +1,43 @@
+import * as z from "zod";
+
+import { idSchema } from "../common/index.ts";
+import { idOrNewSchema, MAX_SESSION_PLAYERS, playerNameSchema, teamNameSchema } from "../session/index.ts";
+
+export const MAX_TEAM_MEMBERS = 12;
+
+const teamMemberSchema = z.object({
+  id: idOrNewSchema,
+  /** Null for a guest. */
+  profileId: idSchema.nullable().default(null),
+  /** The server replaces it with the account's name, if there is one. */
+  name: playerNameSchema
+});
+export type TeamMember = z.infer<typeof teamMemberSchema>;
+
+export const rosterSchema = z.object({
+  id: idOrNewSchema,
+  name: teamNameSchema,
+  members: z
+    .array(teamMemberSchema)
+    .max(MAX_TEAM_MEMBERS, `A team holds at most ${MAX_TEAM_MEMBERS} players`)
+    .default([])
+});
+export type Roster = z.infer<typeof rosterSchema>;
+
+function findRepeat<Item>(items: Item[], keyOf: (item: Item) => string | null) {
+  const keys = items.map(keyOf);
+  return items.find((_, index) => keys[index] !== null && keys.indexOf(keys[index] ?? null) < index);
+}
+
+/** Why these teams can't play each other, if so. */
+export function findRosterClash(teams: Roster[]): string | null {
+  const members = teams.flatMap((team) => team.members);
+  if (teams.reduce((sum, team) => sum + (team.members.length || 1), 0) > MAX_SESSION_PLAYERS) {
+    return `The teams can hold at most ${MAX_SESSION_PLAYERS} players between them`;
+  }
+  const namesake = findRepeat(teams, (team) => team.name.toLowerCase());
+  if (namesake) return `There is already a team called ${namesake.name}`;
+  const twice = findRepeat(members, (member) => member.profileId);
+  if (twice) return `${twice.name} can be in only one team`;
+  return findRepeat([...teams, ...members], (it) => it.id) ? "Each team and player needs its own id" : null;
+}
