@@ -7,6 +7,7 @@ import type { Deps } from "./deps.ts";
 import { features } from "./features.ts";
 import { mountApi } from "./http/mountApi.ts";
 import { scrubFault } from "./http/problems.ts";
+import { mountSecurityHeaders, planTransit } from "./http/transit.ts";
 import { createMailer } from "./mailer.ts";
 import { createLocalBus } from "./realtime/bus.ts";
 import { connectRedis, createRedisBus } from "./realtime/redisBus.ts";
@@ -17,10 +18,12 @@ const MAX_BODY_BYTES = 256 * 1024;
 export type Replacements = Partial<Pick<Deps, "now" | "sendMail" | "features"> & { database: Database }>;
 
 export async function startServer(settings: Settings, { database: given, ...services }: Replacements = {}) {
+  const transit = planTransit(settings);
   const database = given ?? (await openDatabase(settings));
   const redis = settings.REDIS_URL ? await connectRedis(settings.REDIS_URL) : undefined;
   const bus = redis ? await createRedisBus(redis) : createLocalBus();
   const app = Fastify({
+    ...transit,
     logger: { level: settings.LOG_LEVEL, base: null },
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES
@@ -44,6 +47,7 @@ export async function startServer(settings: Settings, { database: given, ...serv
   }
 
   try {
+    await mountSecurityHeaders(app, settings);
     app.get("/health", async () => {
       await database.db.execute("select 1");
       return { status: "ok" };

@@ -15,3 +15,4 @@ export const signInCodeSchema = z
 export const codeRequestSchema = z.object({ email: emailSchema });
 export const codeAnswerSchema = z.object({ email: emailSchema, code: signInCodeSchema });
 export const tokenSchema = z.object({ token: z.string() });
+export const signOutSchema = z.object({ everywhere: z.boolean().default(false) });

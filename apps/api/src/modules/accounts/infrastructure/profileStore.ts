@@ -2,7 +2,7 @@ import type { Person, Profile, ProfileChange } from "@pickleball/shared";
 import { eq, ilike, inArray, sql } from "drizzle-orm";
 
 import type { Db } from "../../../database/types.ts";
-import { profiles } from "./tables.ts";
+import { photos, profiles, signInCodes } from "./tables.ts";
 
 const { id, displayName, skill, photoUrl, homeLat, homeLng, createdAt } = profiles;
 /** The columns that other people may see. */
@@ -33,11 +33,34 @@ export function createProfileStore(db: Db) {
         .returning({ id });
       return row?.id ?? fresh.id;
     },
-    async change(profileId: string, change: ProfileChange) {
+    async change(profileId: string, change: ProfileChange & { photoUrl?: string | null }) {
       await db
         .update(profiles)
         .set({ id: profileId, ...change })
         .where(eq(id, profileId));
+    },
+    async findEmail(profileId: string) {
+      const [row] = await db.select({ email: profiles.email }).from(profiles).where(eq(id, profileId));
+      return row?.email;
+    },
+    /** Holds back every write that refers to the profile until the transaction ends. */
+    async lock(profileId: string) {
+      await db.select({ id }).from(profiles).where(eq(id, profileId)).for("update");
+    },
+    /** Tokens, passkeys and the photo go with it. */
+    async remove(profileId: string) {
+      const [row] = await db.delete(profiles).where(eq(id, profileId)).returning();
+      if (row) await db.delete(signInCodes).where(eq(signInCodes.email, row.email));
+    },
+    async putPhoto(photo: typeof photos.$inferInsert) {
+      await db.insert(photos).values(photo).onConflictDoUpdate({ target: photos.profileId, set: photo });
+    },
+    async removePhoto(profileId: string) {
+      await db.delete(photos).where(eq(photos.profileId, profileId));
+    },
+    async findPhoto(by: "id" | "profileId", value: string) {
+      const [photo] = await db.select().from(photos).where(eq(photos[by], value));
+      return photo?.jpeg;
     }
   };
 }

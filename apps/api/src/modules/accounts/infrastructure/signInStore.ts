@@ -1,10 +1,12 @@
-import { and, eq, gt, sql } from "drizzle-orm";
+import { and, eq, gt, lte, sql } from "drizzle-orm";
 
 import type { Db } from "../../../database/types.ts";
-import { signInCodes, tokens } from "./tables.ts";
+import { createPasskeyStore } from "./passkeyStore.ts";
+import { passkeyChallenges, signInCodes, tokens } from "./tables.ts";
 
 export function createSignInStore(db: Db) {
   return {
+    passkeys: createPasskeyStore(db),
     async replaceCode(code: typeof signInCodes.$inferInsert) {
       await db.insert(signInCodes).values(code).onConflictDoUpdate({ target: signInCodes.email, set: code });
     },
@@ -34,6 +36,18 @@ export function createSignInStore(db: Db) {
         .from(tokens)
         .where(and(eq(tokens.hash, hash), gt(tokens.expiresAt, now)));
       return token;
+    },
+    listTokens: (profileId: string) =>
+      db.select({ expiresAt: tokens.expiresAt }).from(tokens).where(eq(tokens.profileId, profileId)),
+    /** One of the person's tokens, or with no hash all of them. */
+    async revokeTokens(profileId: string, hash?: string) {
+      await db
+        .delete(tokens)
+        .where(and(eq(tokens.profileId, profileId), hash ? eq(tokens.hash, hash) : undefined));
+    },
+    async purgeExpired(now: string) {
+      for (const table of [signInCodes, tokens, passkeyChallenges])
+        await db.delete(table).where(lte(table.expiresAt, now));
     }
   };
 }

@@ -1,0 +1,11 @@
+import * as z from "zod";
+
+import { idSchema } from "../common/index.ts";
+
+export const accountDeletionSchema = z.object({
+  /** The chosen successor's id, by the duty's id. */
+  successors: z.record(idSchema, idSchema).default({})
+});
+
+/** Tells the person's other phones to wipe themselves, just before their sockets close. */
+export const ACCOUNT_DELETED = "account_deleted";
