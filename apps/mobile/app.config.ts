@@ -1,6 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
 const SLATE = "#0f172a";
+const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
 
 const config: ExpoConfig = {
   name: "Pickleball Organizer",
@@ -18,9 +19,19 @@ const config: ExpoConfig = {
   plugins: [
     ["expo-router", { sitemap: false, asyncRoutes: { web: "production" } }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 200, backgroundColor: SLATE }],
+    ["react-native-maps", { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
+    [
+      "expo-location",
+      {
+        locationWhenInUsePermission: "Your location finds the courts and events closest to you.",
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false
+      }
+    ],
     ["expo-secure-store", { faceIDPermission: false }]
   ],
-  extra: { serverUrl: process.env.SERVER_URL }
+  extra: { serverUrl: process.env.SERVER_URL, hasMapsKey: Boolean(mapsKey) }
 };
 
 export default config;

@@ -15,7 +15,9 @@ export async function locateDevice(precise = false): Promise<LocationOutcome> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
     if (!(await Location.hasServicesEnabledAsync())) return { status: "servicesOff" };
-    const permission = await Location.requestForegroundPermissionsAsync();
+    // On Android even a request that is already granted takes the app out of the foreground for a moment.
+    const held = await Location.getForegroundPermissionsAsync();
+    const permission = held.granted ? held : await Location.requestForegroundPermissionsAsync();
     if (!permission.granted) return { status: permission.canAskAgain ? "denied" : "blocked" };
     const fix = await Promise.race([
       Location.getCurrentPositionAsync({

@@ -15,8 +15,9 @@ import { syncReducer } from "@/sync/syncSlice";
 import { accountClosed, accountSlice, tokenRefused } from "./account";
 import { keepAccountStored } from "./accountStorage";
 import { connectionSlice } from "./connection";
+import { locationSlice } from "./locationSlice";
 
-const slices = combineSlices(accountSlice, connectionSlice, api, { sync: syncReducer });
+const slices = combineSlices(accountSlice, connectionSlice, locationSlice, api, { sync: syncReducer });
 
 export type RootState = ReturnType<typeof slices>;
 export type AppDispatch = ThunkDispatch<RootState, undefined, UnknownAction>;

@@ -1,5 +1,1 @@
-import { Screen } from "@/components/ui";
-
-export default function VenuesPage() {
-  return <Screen place="tab" title="Venues" />;
-}
+export { VenuesScreen as default } from "@/components/venues/VenuesScreen";

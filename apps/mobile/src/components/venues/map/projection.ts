@@ -14,9 +14,20 @@ const clamp = (value: number, least: number, most: number) => Math.min(most, Mat
 export const toNorthing = (lat: number) => Math.asinh(Math.tan(lat * RADIANS)) / RADIANS;
 const toLatitude = (northing: number) => Math.atan(Math.sinh(northing * RADIANS)) / RADIANS;
 
-export function viewAround({ lat, lng }: GeoPoint, km: number): MapView {
-  const latSpan = (2 * km) / KM_PER_DEGREE;
-  return { lat, lng, latSpan, lngSpan: Math.min(360, latSpan / Math.cos(lat * RADIANS)) };
+const LEAST_START_SPAN = 0.05;
+const MARGIN = 1.35;
+
+/** The view that holds all these points, with a margin. */
+export function viewOfPoints(points: GeoPoint[]): MapView | undefined {
+  const [first] = points;
+  if (!first) return undefined;
+  const measure = (values: number[]) => {
+    const [least, most] = [Math.min(...values), Math.max(...values)];
+    return [(least + most) / 2, Math.max(LEAST_START_SPAN, (most - least) * MARGIN)] as const;
+  };
+  const [lat, latSpan] = measure(points.map((point) => point.lat));
+  const [east, lngSpan] = measure(points.map((point) => wrapLongitude(point.lng - first.lng)));
+  return { lat, lng: first.lng + east, latSpan, lngSpan };
 }
 
 /** The view that holds `wanted` on a map of this shape. */

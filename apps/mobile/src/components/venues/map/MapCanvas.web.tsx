@@ -1,0 +1,1 @@
+export { OutlineCanvas as MapCanvas } from "./OutlineCanvas";
