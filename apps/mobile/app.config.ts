@@ -29,6 +29,13 @@ const config: ExpoConfig = {
         motionUsagePermission: false
       }
     ],
+    [
+      "expo-speech-recognition",
+      {
+        microphonePermission: "To hear the score while you hold the mic button.",
+        speechRecognitionPermission: "To turn the score that you say into numbers."
+      }
+    ],
     ["expo-secure-store", { faceIDPermission: false }]
   ],
   extra: { serverUrl: process.env.SERVER_URL, hasMapsKey: Boolean(mapsKey) }
