@@ -4,3 +4,4 @@ export * from "./courtside/index.ts";
 export * from "./session/index.ts";
 export * from "./compete/index.ts";
 export * from "./venues/index.ts";
+export * from "./pastedList/index.ts";

@@ -1,5 +1,1 @@
-import { Screen } from "@/components/ui";
-
-export default function HomePage() {
-  return <Screen place="tab" title="Home" />;
-}
+export { HomeScreen as default } from "@/components/home/HomeScreen";

@@ -1,0 +1,144 @@
+import { findPlayerLimit, readPastedPlayers } from "@pickleball/shared";
+import { useImperativeHandle, useState, type Ref } from "react";
+
+import { Button, Chip, Column, Field, ListRow, Row, RowGroup, Section } from "@/components/ui";
+import { useSuggestions } from "@/hooks/setup/useSuggestions";
+import { newId } from "@/platform/newId";
+
+import { PasteListSheet } from "./PasteListSheet";
+import { PickedList } from "./PickedList";
+import { describeCandidate, type Candidate, type PickedPlayer } from "./pickedPlayer";
+
+const FEW_RECENT = 6;
+const MOST_MEMBERS = 5;
+
+export interface PlayerPickerHandle {
+  /** Call it before moving on. It adds a name that is still in the box and gives the list, or null to stay. */
+  settle(): PickedPlayer[] | null;
+}
+
+interface Props {
+  players: PickedPlayer[];
+  onChange(players: PickedPlayer[]): void;
+  /** Why so many can't be picked, if so. */
+  findLimit?(count: number): string | null;
+  /** People who are there already, and so are not offered. */
+  present?: readonly Omit<Candidate, "skill">[];
+  ref?: Ref<PlayerPickerHandle>;
+}
+
+const findSessionLimit = (count: number) => findPlayerLimit("smart_open", count);
+
+export function PlayerPicker({ players, onChange, findLimit = findSessionLimit, present = [], ref }: Props) {
+  const [typed, setTyped] = useState("");
+  const [pasted, setPasted] = useState("");
+  const [error, setError] = useState<string | null>(null);
+  const [isPasting, setIsPasting] = useState(false);
+  const [showsAll, setShowsAll] = useState(false);
+  const { me, recent, members } = useSuggestions(typed, [...present, ...players]);
+
+  function change(next: PickedPlayer[]) {
+    setError(null);
+    onChange(next);
+    return next;
+  }
+
+  function add(candidates: Candidate[]) {
+    const limit = findLimit(players.length + candidates.length);
+    setError(limit);
+    return limit ? null : change([...players, ...candidates.map((it) => ({ ...it, id: newId() }))]);
+  }
+
+  function addSearched(candidates: Candidate[]) {
+    const next = add(candidates);
+    if (next) setTyped("");
+    return next;
+  }
+
+  function addTyped() {
+    if (!typed.trim()) return players;
+    const read = readPastedPlayers(typed);
+    const problem = read.notes[0] ?? (read.players.length === 0 ? "A name needs a letter" : null);
+    if (!problem) return addSearched(read.players.map((player) => ({ ...player, profileId: null })));
+    setError(problem.replace(/^Line 1: /, "Check the name: "));
+    return null;
+  }
+
+  useImperativeHandle(ref, () => ({
+    settle() {
+      if (!pasted.trim()) return addTyped();
+      setIsPasting(true);
+      return null;
+    }
+  }));
+
+  return (
+    <Column>
+      <Field
+        label="Player name"
+        placeholder="A guest, or search members"
+        autoCapitalize="words"
+        autoCorrect={false}
+        returnKeyType="next"
+        submitBehavior="submit"
+        // The web build doesn't know submitBehavior.
+        blurOnSubmit={false}
+        value={typed}
+        error={error}
+        onChangeText={setTyped}
+        onSubmitEditing={addTyped}
+        trailing={<Button label="Add" icon="plus" onPress={addTyped} />}
+      />
+      <RowGroup>
+        {members.slice(0, MOST_MEMBERS).map((member) => (
+          <ListRow
+            key={member.profileId}
+            icon="user-plus"
+            title={member.name}
+            detail={describeCandidate(member)}
+            onPress={() => addSearched([member])}
+          />
+        ))}
+      </RowGroup>
+      <Row wrap>
+        {me && <Chip icon="user" label="Add me" onPress={() => add([me])} />}
+        <Chip icon="clipboard" label="Paste a list" onPress={() => setIsPasting(true)} />
+      </Row>
+      {recent.length > 0 && (
+        <Section title="Recent">
+          <Row wrap>
+            {(showsAll ? recent : recent.slice(0, FEW_RECENT)).map((it) => (
+              <Chip
+                key={it.profileId ?? it.name}
+                icon={it.profileId ? "user-plus" : "plus"}
+                label={it.name}
+                onPress={() => addSearched([it])}
+              />
+            ))}
+            {!showsAll && recent.length > FEW_RECENT && (
+              <Chip label={`${recent.length - FEW_RECENT} more`} onPress={() => setShowsAll(true)} />
+            )}
+          </Row>
+        </Section>
+      )}
+      {players.length > 0 && (
+        <Section title={players.length === 1 ? "1 player" : `${players.length} players`}>
+          <PickedList players={players} onChange={change} />
+        </Section>
+      )}
+      {isPasting && (
+        <PasteListSheet
+          text={pasted}
+          onChangeText={setPasted}
+          findLimit={(added) => findLimit(players.length + added)}
+          onAdd={(candidates) => {
+            add(candidates);
+            setPasted("");
+            setIsPasting(false);
+          }}
+          onClose={() => setIsPasting(false)}
+        />
+      )}
+    </Column>
+  );
+}
