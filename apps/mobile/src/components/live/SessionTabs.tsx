@@ -1,0 +1,75 @@
+import { formatLabel, type Session } from "@pickleball/shared";
+import { useState } from "react";
+
+import { IconButton, Note, Screen, TabStrip } from "@/components/ui";
+
+import { CourtsTab } from "./CourtsTab";
+import { DraftRoster } from "./DraftRoster";
+import { GamesTab } from "./GamesTab";
+import { HostAlerts } from "./HostAlerts";
+import { HostMenu } from "./HostMenu";
+import { useLive } from "./LiveContext";
+import { findMainAction, MainAction } from "./MainAction";
+import { PlayersTab } from "./PlayersTab";
+import { SessionStandings } from "./SessionStandings";
+import { useSessionClock } from "./useSessionClock";
+
+const VIEWS = { Courts: CourtsTab, Standings: SessionStandings, Games: GamesTab, Players: PlayersTab };
+type Tab = keyof typeof VIEWS;
+
+const TABS: Record<Session["status"], Tab[]> = {
+  draft: [],
+  live: ["Courts", "Standings", "Games", "Players"],
+  finished: ["Standings", "Games", "Players"],
+  cancelled: []
+};
+
+function describeProgress({ status, rounds, roundLimit }: Session) {
+  if (status === "live") return `Round ${rounds.length}${roundLimit ? ` of ${roundLimit}` : ""}`;
+  return { draft: "Not started", finished: "Finished", cancelled: "Cancelled" }[status];
+}
+
+export function SessionTabs() {
+  const live = useLive();
+  const { session, isHost, open } = live;
+  const { now, minutesLeft } = useSessionClock(session);
+  const [wanted, setWanted] = useState<Tab>("Courts");
+  const tabs = TABS[session.status];
+  const tab = tabs.includes(wanted) ? wanted : tabs[0];
+  const Body = tab && VIEWS[tab];
+  const action = findMainAction(live, now);
+  const subtitle = [
+    session.theme && formatLabel(session.format),
+    describeProgress(session),
+    minutesLeft !== null && (minutesLeft > 0 ? `${minutesLeft} min left` : "Time is up")
+  ];
+
+  return (
+    <Screen
+      title={session.theme ?? formatLabel(session.format)}
+      subtitle={subtitle.filter(Boolean).join(" · ")}
+      actions={
+        isHost &&
+        session.status !== "cancelled" && (
+          <IconButton icon="more-vertical" label="Session menu" onPress={() => open(<HostMenu />)} />
+        )
+      }
+      pinned={
+        tab && (
+          <TabStrip
+            label="Session"
+            options={tabs.map((value) => ({ value, label: value }))}
+            value={tab}
+            onChange={setWanted}
+          />
+        )
+      }
+      footer={action && <MainAction {...action} />}
+    >
+      {session.status === "draft" && <DraftRoster />}
+      {session.status === "cancelled" && <Note text="This session was cancelled. Its games count nowhere." />}
+      {Body && isHost && <HostAlerts />}
+      {Body && <Body />}
+    </Screen>
+  );
+}
