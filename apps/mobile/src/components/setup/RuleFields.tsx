@@ -1,0 +1,97 @@
+import { GAME_TARGETS, MAX_ROUNDS, MAX_TIME_LIMIT_MIN, type SessionSettings } from "@pickleball/shared";
+
+import { Column, Note, Segments, Stepper, Toggle } from "@/components/ui";
+
+import { describeMinutes } from "./setupWords";
+
+const TARGETS = GAME_TARGETS.map((value) => ({ value, label: String(value) }));
+const MARGINS = ([1, 2] as const).map((value) => ({ value, label: `Win by ${value}` }));
+const SCORING = [
+  { value: false, label: "Side-out" },
+  { value: true, label: "Rally" }
+];
+const LIMITS = {
+  "No limit": { roundLimit: null, timeLimitMin: null },
+  Rounds: { roundLimit: 6, timeLimitMin: null },
+  Time: { roundLimit: null, timeLimitMin: 90 }
+};
+type LimitName = keyof typeof LIMITS;
+const LIMIT_OPTIONS = (Object.keys(LIMITS) as LimitName[]).map((value) => ({ value, label: value }));
+
+interface Props {
+  settings: SessionSettings;
+  onChange(settings: Partial<SessionSettings>): void;
+}
+
+function LimitFields({ settings: { roundLimit, timeLimitMin }, onChange }: Props) {
+  const limit = roundLimit ? "Rounds" : timeLimitMin ? "Time" : "No limit";
+  return (
+    <>
+      <Segments<LimitName>
+        label="Length"
+        options={LIMIT_OPTIONS}
+        value={limit}
+        onChange={(name) => name !== limit && onChange(LIMITS[name])}
+      />
+      {roundLimit !== null && (
+        <Stepper
+          label="Rounds"
+          value={roundLimit}
+          min={1}
+          max={MAX_ROUNDS}
+          onChange={(roundLimit) => onChange({ roundLimit })}
+        />
+      )}
+      {timeLimitMin !== null && (
+        <Stepper
+          label="Time limit"
+          value={timeLimitMin}
+          min={15}
+          step={15}
+          max={MAX_TIME_LIMIT_MIN}
+          format={describeMinutes}
+          onChange={(timeLimitMin) => onChange({ timeLimitMin })}
+        />
+      )}
+    </>
+  );
+}
+
+export function RuleFields({ settings, onChange }: Props) {
+  const isTeamRally = settings.format === "team_rally" && settings.teamSchedule === "four_teams";
+  return (
+    <Column>
+      <Segments
+        label="Games to"
+        options={TARGETS}
+        value={settings.target}
+        onChange={(target) => onChange({ target })}
+      />
+      <Segments
+        label="Margin"
+        options={MARGINS}
+        value={settings.winBy}
+        onChange={(winBy) => onChange({ winBy })}
+      />
+      {isTeamRally ? (
+        <Note text="A team rally is six games with rally scoring." />
+      ) : (
+        <>
+          <Segments
+            label="Scoring"
+            options={SCORING}
+            value={settings.rally}
+            onChange={(rally) => onChange({ rally })}
+          />
+          <LimitFields settings={settings} onChange={onChange} />
+        </>
+      )}
+      <Toggle
+        label="Auto-advance"
+        detail="Draw the next round when the last score is in"
+        value={settings.autoAdvance}
+        onChange={(autoAdvance) => onChange({ autoAdvance })}
+      />
+    </Column>
+  );
+}
