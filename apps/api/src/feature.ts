@@ -1,4 +1,4 @@
-import type { Duty } from "@pickleball/shared";
+import type { Duty, Session } from "@pickleball/shared";
 
 import type { Deps } from "./deps.ts";
 import type { Route } from "./http/route.ts";
@@ -14,12 +14,21 @@ export interface PersonalData {
   erase(tx: Deps, profileId: string, chosen: Record<string, string>): Promise<void>;
 }
 
+/** For a feature that builds on sessions. */
+export interface SessionHooks {
+  /** Lets in someone who neither hosts nor plays, to read and to listen. */
+  maySee?(deps: Deps, sessionId: string, viewerId: string): Promise<boolean>;
+  /** Runs in the transaction of every saved change, each rally included, with the session locked. */
+  changed?(tx: Deps, before: Session, after: Session): Promise<void>;
+}
+
 export interface Feature {
   routes: Route[];
   /** Who may subscribe to `kind:id`, by kind. `viewerId` is null for a spectator. */
   topics?: Record<string, (deps: Deps, id: string, viewerId: string | null) => Promise<boolean>>;
   socketActions?: SocketAction[];
   personalData?: PersonalData;
+  sessionHooks?: SessionHooks;
   /** Runs before the server listens. It may return what to run at shutdown. */
   start?(deps: Deps): Promise<(() => unknown) | void>;
 }

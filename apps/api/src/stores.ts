@@ -1,6 +1,10 @@
 import type { Db } from "./database/types.ts";
 import { createProfileStore } from "./modules/accounts/infrastructure/profileStore.ts";
 import { createSignInStore } from "./modules/accounts/infrastructure/signInStore.ts";
+import { createNoticeStore } from "./modules/notices/infrastructure/noticeStore.ts";
+import { createSessionListStore } from "./modules/sessions/infrastructure/sessionListStore.ts";
+import { createSessionLogStore } from "./modules/sessions/infrastructure/sessionLogStore.ts";
+import { createSessionStore } from "./modules/sessions/infrastructure/sessionStore.ts";
 import { createCatalogStore } from "./modules/venues/infrastructure/catalogStore.ts";
 import { createVenueStore } from "./modules/venues/infrastructure/venueStore.ts";
 
@@ -9,6 +13,10 @@ export function createStores(db: Db) {
     profiles: createProfileStore(db),
     catalog: createCatalogStore(db),
     venues: createVenueStore(db),
+    notices: createNoticeStore(db),
+    sessions: createSessionStore(db),
+    sessionLists: createSessionListStore(db),
+    sessionLog: createSessionLogStore(db),
     signIns: createSignInStore(db)
   };
 }

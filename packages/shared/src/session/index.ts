@@ -26,7 +26,7 @@ export {
   roundHasScores
 } from "./engine/lookup.ts";
 export { findPlayerLimit } from "./engine/roster.ts";
-export { listDisputedFinals } from "./engine/scoring.ts";
+export { describeEntry, listDisputedFinals } from "./engine/scoring.ts";
 export { listRoundConflicts, type RoundConflict } from "./engine/versions.ts";
 
 export * from "./formats/bracket.ts";

@@ -67,6 +67,11 @@ function readScore(command: GameCommand, target: number) {
   return { scoreA: winner === "A" ? target : 0, scoreB: winner === "B" ? target : 0 };
 }
 
+export function describeEntry(command: GameCommand, target: number, actorId: string): FinalEntry {
+  const enteredBy = actorId === SERVER_ACTOR ? null : actorId;
+  return { id: command.id, ...readScore(command, target), enteredBy, enteredAt: command.at };
+}
+
 /** A score, a forfeit or a void. */
 export function enterResult(session: Session, command: GameCommand, { actorId }: CommandContext): Session {
   const { round, game } = requireGame(session, command.gameId);
@@ -79,8 +84,7 @@ export function enterResult(session: Session, command: GameCommand, { actorId }:
   if (!byHost && !isPlayerInGame(session, game, actorId)) {
     throw new Refusal("forbidden", "Only the host and the game's own players can score it");
   }
-  const enteredBy = actorId === SERVER_ACTOR ? null : actorId;
-  const entry = { id, ...readScore(command, round.target), enteredBy, enteredAt: at };
+  const entry = describeEntry(command, round.target, actorId);
 
   if (command.type === "voidGame") {
     const voided = withEntry(game, entry, { status: "void", ending: "called_off" });

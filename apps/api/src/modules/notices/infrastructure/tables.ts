@@ -1,0 +1,22 @@
+import type { Notice } from "@pickleball/shared";
+import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
+
+import { instant } from "../../../database/columns.ts";
+import { profiles } from "../../accounts/infrastructure/tables.ts";
+
+/** Only those not yet seen. */
+export const notices = pgTable(
+  "notices",
+  {
+    id: uuid().primaryKey(),
+    profileId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: "cascade" }),
+    kind: text().$type<Notice["kind"]>().notNull(),
+    sessionId: uuid(),
+    title: text().notNull(),
+    body: text().notNull(),
+    createdAt: instant().notNull()
+  },
+  (table) => [index().on(table.profileId, table.createdAt), index().on(table.sessionId)]
+);

@@ -1,0 +1,42 @@
+import { dueIntent, Refusal, SERVER_ACTOR, type Session } from "@pickleball/shared";
+
+import type { Deps } from "../../../deps.ts";
+import { runSessionCommand } from "./runCommands.ts";
+import type { Saved } from "./saveSession.ts";
+
+const SWEEP_MS = 500;
+
+/** Does what auto-advance or a limit calls for. An advance names its round, so a race still draws once. */
+export async function settleSession(deps: Deps, session: Session): Promise<Saved> {
+  const intent = dueIntent(session, deps.now().toISOString());
+  try {
+    if (intent) return await runSessionCommand(deps, session.id, SERVER_ACTOR, intent);
+  } catch (error) {
+    // Somebody changed the session first.
+    if (!(error instanceof Refusal)) throw error;
+  }
+  return { session, deltas: [] };
+}
+
+async function settleDueSessions(deps: Deps) {
+  const due = await deps.stores.sessions.listDue(deps.now().toISOString());
+  for (const { id, version } of due) {
+    const session = await deps.stores.sessions.find(id);
+    if (session) await settleSession(deps, session).catch(deps.reportFault);
+    await deps.stores.sessions.clearDue(id, version);
+  }
+}
+
+/** Catches what no request did: a time limit running out, or a server that stopped before it drew. */
+export async function watchDueSessions(deps: Deps) {
+  let sweep: Promise<unknown> | null = null;
+  const timer = setInterval(() => {
+    sweep ??= settleDueSessions(deps)
+      .catch(deps.reportFault)
+      .finally(() => (sweep = null));
+  }, SWEEP_MS);
+  return async () => {
+    clearInterval(timer);
+    await sweep;
+  };
+}

@@ -1,0 +1,51 @@
+import {
+  idSchema,
+  instantSchema,
+  Refusal,
+  toSessionSummary,
+  wholePage,
+  type RecentPlayer,
+  type sessionListQuery,
+  type SessionStatus
+} from "@pickleball/shared";
+import * as z from "zod";
+
+import type { Deps } from "../../../deps.ts";
+
+const RECENT_SESSIONS = 20;
+const MAX_RECENT_PLAYERS = 200;
+const STATUSES: Record<"active" | "past", SessionStatus[]> = {
+  active: ["draft", "live"],
+  past: ["finished", "cancelled"]
+};
+const cursorSchema = z.tuple([instantSchema, idSchema]);
+
+function readCursor(cursor: string) {
+  const { data } = cursorSchema.safeParse(cursor.split("_"));
+  if (!data) throw new Refusal("malformed", "That cursor is not valid");
+  return { createdAt: data[0], id: data[1] };
+}
+
+export async function listSessions(deps: Deps, viewerId: string, query: z.infer<typeof sessionListQuery>) {
+  const rows = await deps.stores.sessionLists.list(viewerId, {
+    statuses: query.state && STATUSES[query.state],
+    after: query.cursor ? readCursor(query.cursor) : undefined,
+    limit: query.limit + 1
+  });
+  const items = rows.slice(0, query.limit).map(({ head, version, players, roundCount }) => ({
+    ...toSessionSummary({ ...head, version, players, rounds: [], asideRounds: [] }),
+    roundCount
+  }));
+  const last = rows.length > query.limit && items.at(-1);
+  return { items, nextCursor: last ? `${last.createdAt}_${last.id}` : null };
+}
+
+export async function listRecentPlayers(deps: Deps, viewerId: string) {
+  const rows = await deps.stores.sessionLists.list(viewerId, { hostedOnly: true, limit: RECENT_SESSIONS });
+  const recent = new Map<string, RecentPlayer>();
+  for (const { profileId, name, skill, former } of rows.flatMap((row) => row.players)) {
+    const key = profileId ?? name.toLowerCase();
+    if (!former && profileId !== viewerId && !recent.has(key)) recent.set(key, { profileId, name, skill });
+  }
+  return wholePage([...recent.values()].slice(0, MAX_RECENT_PLAYERS));
+}

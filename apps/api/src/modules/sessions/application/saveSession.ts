@@ -1,0 +1,77 @@
+import {
+  diffSessions,
+  noticesFor,
+  personTopic,
+  sessionTopic,
+  spectatorTopic,
+  toSessionSummary,
+  toSpectatorView,
+  type Session,
+  type SessionDelta,
+  type SpectatorMessage
+} from "@pickleball/shared";
+
+import type { Deps } from "../../../deps.ts";
+import { sendNotices } from "../../notices/application/notices.ts";
+import { findDueAt } from "../domain/dueAt.ts";
+import { hasSameMembers, listMembers } from "../domain/members.ts";
+
+export interface Saved {
+  session: Session;
+  deltas: SessionDelta[];
+}
+
+/** Gives a changed session its next version, and the delta that leads to it. */
+export function addStep(saved: Saved, next: Session, commandIds: string[]): Saved {
+  if (next === saved.session) return saved;
+  const change = diffSessions(saved.session, next);
+  const version = saved.session.version + 1;
+  const type = change.rounds.length + change.removedRoundIds.length > 0 ? "round" : "standings";
+  return {
+    session: { ...next, version },
+    deltas: [...saved.deltas, { type, sessionId: next.id, version, commandIds, change }]
+  };
+}
+
+export function announceListChange(tx: Deps, ...sessions: Session[]) {
+  for (const profileId of new Set(sessions.flatMap((session) => [...listMembers(session).keys()]))) {
+    tx.publish(personTopic(profileId), { type: "changed", tags: ["Sessions"] });
+  }
+}
+
+const describeListing = (session: Session) => JSON.stringify({ ...toSessionSummary(session), version: 0 });
+
+async function notifyMembers(tx: Deps, before: Session, after: Session) {
+  const notices = noticesFor(before, after);
+  // Someone who was away hears only of the court that they are on now.
+  const calledIds = notices.filter((it) => it.kind === "next_court").map((it) => it.profileId);
+  const hasEnded = before.status === "live" && after.status !== "live";
+  if (hasEnded) await tx.stores.notices.removeCourtCalls(after.id);
+  else if (calledIds.length > 0) await tx.stores.notices.removeCourtCalls(after.id, calledIds);
+  await sendNotices(tx, notices);
+}
+
+/** Stores the steps taken from a locked session, and tells everyone concerned once they commit. */
+export async function saveSteps(tx: Deps, before: Session, { session, deltas }: Saved) {
+  if (deltas.length === 0) return;
+  const token = await tx.stores.sessions.save(before, session, findDueAt(session, tx.now().toISOString()));
+  for (const delta of deltas) tx.publish(sessionTopic(session.id), delta);
+  if (token) {
+    const view = toSpectatorView(session);
+    tx.publish<SpectatorMessage>(spectatorTopic(token), { type: "spectator", token, view });
+  }
+  const isSameCompany = hasSameMembers(before, session);
+  if (!isSameCompany) tx.recheck(sessionTopic(session.id));
+  if (!isSameCompany || describeListing(before) !== describeListing(session)) {
+    announceListChange(tx, before, session);
+  }
+  await notifyMembers(tx, before, session);
+  for (const { sessionHooks } of tx.features) await sessionHooks?.changed?.(tx, before, session);
+}
+
+/** Saves a change that no command makes, such as new hosts, to a session that `tx` has locked. */
+export async function saveSession(tx: Deps, before: Session, after: Session) {
+  const saved = addStep({ session: before, deltas: [] }, after, []);
+  await saveSteps(tx, before, saved);
+  return saved.session;
+}

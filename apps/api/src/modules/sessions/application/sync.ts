@@ -1,0 +1,80 @@
+import {
+  outboxCommandSchema,
+  Refusal,
+  type OutboxCommand,
+  type SyncReply,
+  type SyncRequest
+} from "@pickleball/shared";
+
+import type { Deps } from "../../../deps.ts";
+import { maySeeSession, noSuchSession } from "./access.ts";
+import { settleSession } from "./autoAdvance.ts";
+import { hostSession } from "./hostSession.ts";
+import { runLocked } from "./runCommands.ts";
+
+type Refusals = Map<string, Refusal>;
+
+function groupBySession(sent: SyncRequest["commands"], refusals: Refusals) {
+  const queues = new Map<string, OutboxCommand[]>();
+  for (const item of sent) {
+    const { data: command, error } = outboxCommandSchema.safeParse(item);
+    if (command) queues.set(command.sessionId, [...(queues.get(command.sessionId) ?? []), command]);
+    else refusals.set(item.id, new Refusal("invalid", error.issues[0]?.message ?? "That can't be read"));
+  }
+  return queues;
+}
+
+/** One transaction for a session's whole queue, so that auto-advance never comes between two commands. */
+async function runQueue(tx: Deps, viewerId: string, id: string, queue: OutboxCommand[], refusals: Refusals) {
+  for (const command of queue.filter((it) => it.type === "create")) {
+    await hostSession(tx, viewerId, { ...command.session, id }).catch((error: unknown) => {
+      if (!(error instanceof Refusal)) throw error;
+      refusals.set(command.id, error);
+    });
+  }
+  const commands = queue.filter((it) => it.type !== "create");
+  const before = await tx.stores.sessions.lock(id);
+  if (!before) {
+    for (const command of commands) refusals.set(command.id, noSuchSession());
+    return undefined;
+  }
+  const result = await runLocked(tx, before, viewerId, commands, true);
+  for (const [commandId, refusal] of result.refusals) refusals.set(commandId, refusal);
+  return result;
+}
+
+async function catchUp(deps: Deps, viewerId: string, have: SyncRequest["have"], made: SyncReply["deltas"]) {
+  const news: Pick<SyncReply, "deltas" | "sessions" | "missingIds"> = {
+    deltas: [],
+    sessions: [],
+    missingIds: []
+  };
+  const versions = new Map(have.map(({ id, version }) => [id, version]));
+  const found = await deps.stores.sessions.findMany([...versions.keys()]);
+  for (const [id, version] of versions) {
+    const session = found.find((it) => it.id === id);
+    if (!session || !(await maySeeSession(deps, session, viewerId))) {
+      news.missingIds.push(id);
+      continue;
+    }
+    const deltas = made.filter((delta) => delta.sessionId === id && delta.version > (version ?? 0));
+    if (version && version + deltas.length === session.version) news.deltas.push(...deltas);
+    else news.sessions.push(session);
+  }
+  return news;
+}
+
+export async function syncOutbox(deps: Deps, viewerId: string, request: SyncRequest): Promise<SyncReply> {
+  const refusals: Refusals = new Map();
+  const deltas: SyncReply["deltas"] = [];
+  for (const [id, queue] of groupBySession(request.commands, refusals)) {
+    const saved = await deps.transaction((tx) => runQueue(tx, viewerId, id, queue, refusals));
+    if (saved) deltas.push(...saved.deltas, ...(await settleSession(deps, saved.session)).deltas);
+  }
+  const outcomes = request.commands.map(({ id }) => {
+    const refusal = refusals.get(id);
+    return { id, refusal: refusal ? { code: refusal.code, message: refusal.message } : null };
+  });
+  const news = await catchUp(deps, viewerId, request.have, deltas);
+  return { outcomes, ...news, serverTime: deps.now().toISOString() };
+}

@@ -1,0 +1,50 @@
+import type { SessionStatus } from "@pickleball/shared";
+import { and, desc, eq, inArray, sql } from "drizzle-orm";
+
+import type { Db } from "../../../database/types.ts";
+import { scoreEntries, sessionMembers, sessions } from "./tables.ts";
+
+interface ListFilter {
+  statuses?: SessionStatus[];
+  hostedOnly?: boolean;
+  /** The session that the page before ended with. */
+  after?: { createdAt: string; id: string };
+  limit: number;
+}
+
+export function createSessionListStore(db: Db) {
+  const { sessionId, sessionCreatedAt, isHost } = sessionMembers;
+  const { head, version, players, roundCount } = sessions;
+  return {
+    /** Newest first, without their rounds. */
+    list: (profileId: string, { statuses, hostedOnly, after, limit }: ListFilter) =>
+      db
+        .select({ head, version, players, roundCount })
+        .from(sessionMembers)
+        .innerJoin(sessions, eq(sessions.id, sessionId))
+        .where(
+          and(
+            eq(sessionMembers.profileId, profileId),
+            statuses && inArray(sessions.status, statuses),
+            hostedOnly ? eq(isHost, true) : undefined,
+            after && sql`(${sessionCreatedAt}, ${sessionId}) < (${after.createdAt}, ${after.id})`
+          )
+        )
+        .orderBy(desc(sessionCreatedAt), desc(sessionId))
+        .limit(limit),
+    /** Every session that holds the person's id, as a member or under a score. */
+    async listIdsMentioning(profileId: string) {
+      const rows = await db
+        .select({ id: sessionId })
+        .from(sessionMembers)
+        .where(eq(sessionMembers.profileId, profileId))
+        .union(
+          db
+            .select({ id: scoreEntries.sessionId })
+            .from(scoreEntries)
+            .where(eq(scoreEntries.enteredBy, profileId))
+        );
+      return rows.map(({ id }) => id);
+    }
+  };
+}

@@ -1,0 +1,74 @@
+import type { Session } from "@pickleball/shared";
+import { and, eq, inArray, lte } from "drizzle-orm";
+
+import type { Db } from "../../../database/types.ts";
+import { readSessions } from "./readSessions.ts";
+import { recallState } from "./recentStates.ts";
+import { sessionGames, sessions } from "./tables.ts";
+import { insertDraft, writeChange } from "./writeSession.ts";
+
+const MAX_DUE_AT_ONCE = 100;
+
+/** The sessions that it gives are shared between requests: never change one in place. */
+export function createSessionStore(db: Db) {
+  const selectStamps = (ids: string[]) =>
+    db.select({ id: sessions.id, stamp: sessions.stamp }).from(sessions).where(inArray(sessions.id, ids));
+
+  async function load(stamps: { id: string; stamp: string }[]) {
+    const known = stamps.map(({ id, stamp }) => recallState(id, stamp));
+    const staleIds = stamps.filter((_, index) => !known[index]).map(({ id }) => id);
+    return [...known.flatMap((session) => session ?? []), ...(await readSessions(db, staleIds))];
+  }
+
+  const findMany = async (ids: string[]) => (ids.length > 0 ? load(await selectStamps(ids)) : []);
+  // In the order of their ids, so that two transactions can't each hold what the other waits for.
+  const lockMany = async (ids: string[]) => load(await selectStamps(ids).orderBy(sessions.id).for("update"));
+
+  return {
+    /** In no particular order. */
+    findMany,
+    lockMany,
+    find: async (id: string) => (await findMany([id])).at(0),
+    lock: async (id: string) => (await lockMany([id])).at(0),
+    insertDraft: (draft: Session) => insertDraft(db, draft),
+    save: (before: Session, after: Session, dueAt: string | null) => writeChange(db, before, after, dueAt),
+    async findIdByGame(gameId: string) {
+      const rows = await db
+        .select({ id: sessionGames.sessionId })
+        .from(sessionGames)
+        .where(eq(sessionGames.id, gameId));
+      return rows[0]?.id;
+    },
+    listDue: (now: string) =>
+      db
+        .select({ id: sessions.id, version: sessions.version })
+        .from(sessions)
+        .where(lte(sessions.dueAt, now))
+        .orderBy(sessions.dueAt)
+        .limit(MAX_DUE_AT_ONCE),
+    /** Does nothing if the session has changed since that version. */
+    async clearDue(id: string, version: number) {
+      await db
+        .update(sessions)
+        .set({ dueAt: null })
+        .where(and(eq(sessions.id, id), eq(sessions.version, version)));
+    },
+    async findIdByToken(token: string) {
+      const rows = await db
+        .select({ id: sessions.id })
+        .from(sessions)
+        .where(eq(sessions.spectatorToken, token));
+      return rows[0]?.id;
+    },
+    async findToken(id: string) {
+      const rows = await db
+        .select({ token: sessions.spectatorToken })
+        .from(sessions)
+        .where(eq(sessions.id, id));
+      return rows[0]?.token ?? null;
+    },
+    async setToken(id: string, spectatorToken: string | null) {
+      await db.update(sessions).set({ spectatorToken }).where(eq(sessions.id, id));
+    }
+  };
+}
