@@ -48,6 +48,71 @@ CREATE TABLE "tokens" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "notices" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"session_id" uuid,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "score_entries" (
+	"arrival" bigint PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "score_entries_arrival_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"session_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"game_id" uuid NOT NULL,
+	"score_a" integer NOT NULL,
+	"score_b" integer NOT NULL,
+	"status" text NOT NULL,
+	"entered_by" uuid,
+	"entered_at" timestamp (3) with time zone NOT NULL,
+	"received_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "session_commands" (
+	"session_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	CONSTRAINT "session_commands_session_id_id_pk" PRIMARY KEY("session_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "session_games" (
+	"session_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"round_id" uuid NOT NULL,
+	"game" jsonb NOT NULL,
+	CONSTRAINT "session_games_session_id_id_pk" PRIMARY KEY("session_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "session_members" (
+	"session_id" uuid NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"is_host" boolean NOT NULL,
+	"session_created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "session_members_session_id_profile_id_pk" PRIMARY KEY("session_id","profile_id")
+);
+--> statement-breakpoint
+CREATE TABLE "session_rounds" (
+	"session_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"head" jsonb NOT NULL,
+	CONSTRAINT "session_rounds_session_id_id_pk" PRIMARY KEY("session_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"version" integer NOT NULL,
+	"stamp" uuid NOT NULL,
+	"status" text NOT NULL,
+	"round_count" integer NOT NULL,
+	"due_at" timestamp (3) with time zone,
+	"spectator_token" text,
+	"head" jsonb NOT NULL,
+	"players" jsonb NOT NULL,
+	CONSTRAINT "sessions_spectatorToken_unique" UNIQUE("spectator_token")
+);
+--> statement-breakpoint
 CREATE TABLE "venue_catalog" (
 	"id" integer PRIMARY KEY NOT NULL,
 	"revision" integer NOT NULL,
@@ -82,11 +147,26 @@ ALTER TABLE "passkey_challenges" ADD CONSTRAINT "passkey_challenges_profile_id_p
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notices" ADD CONSTRAINT "notices_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "score_entries" ADD CONSTRAINT "score_entries_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "score_entries" ADD CONSTRAINT "score_entries_entered_by_profiles_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_commands" ADD CONSTRAINT "session_commands_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_games" ADD CONSTRAINT "session_games_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_members" ADD CONSTRAINT "session_members_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_members" ADD CONSTRAINT "session_members_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "session_rounds" ADD CONSTRAINT "session_rounds_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "venue_memberships" ADD CONSTRAINT "venue_memberships_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "venue_memberships" ADD CONSTRAINT "venue_memberships_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "venues" ADD CONSTRAINT "venues_added_by_profiles_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "passkeys_profile_id_index" ON "passkeys" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "tokens_profile_id_index" ON "tokens" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "notices_profile_id_created_at_index" ON "notices" USING btree ("profile_id","created_at");--> statement-breakpoint
+CREATE INDEX "notices_session_id_index" ON "notices" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "score_entries_session_id_game_id_index" ON "score_entries" USING btree ("session_id","game_id");--> statement-breakpoint
+CREATE INDEX "score_entries_entered_by_index" ON "score_entries" USING btree ("entered_by");--> statement-breakpoint
+CREATE INDEX "session_games_id_index" ON "session_games" USING btree ("id");--> statement-breakpoint
+CREATE INDEX "session_members_newest" ON "session_members" USING btree ("profile_id","session_created_at","session_id");--> statement-breakpoint
+CREATE INDEX "sessions_due_at_index" ON "sessions" USING btree ("due_at");--> statement-breakpoint
 CREATE INDEX "venue_memberships_venue_id_index" ON "venue_memberships" USING btree ("venue_id");--> statement-breakpoint
 CREATE INDEX "venues_revision_index" ON "venues" USING btree ("revision");--> statement-breakpoint
 CREATE INDEX "venues_added_by_index" ON "venues" USING btree ("added_by");
