@@ -2,6 +2,12 @@ import type { ExpoConfig } from "expo/config";
 
 const SLATE = "#0f172a";
 const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
+const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST, SERVER_URL = "" } = process.env;
+// Firebase's plugins fail without its service files.
+const hasFirebase = Boolean(GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST);
+const passkeySites = SERVER_URL.startsWith("https://")
+  ? [`webcredentials:${new URL(SERVER_URL).hostname}`]
+  : [];
 
 const config: ExpoConfig = {
   name: "Pickleball Organizer",
@@ -10,9 +16,15 @@ const config: ExpoConfig = {
   scheme: "pickleball",
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
-  ios: { bundleIdentifier: "org.pickleballorganizer.app", supportsTablet: true },
+  ios: {
+    bundleIdentifier: "org.pickleballorganizer.app",
+    supportsTablet: true,
+    associatedDomains: passkeySites,
+    googleServicesFile: GOOGLE_SERVICES_PLIST
+  },
   android: {
     package: "org.pickleballorganizer.app",
+    googleServicesFile: GOOGLE_SERVICES_JSON,
     adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: SLATE }
   },
   web: { output: "single", favicon: "./assets/icon.png" },
@@ -36,9 +48,11 @@ const config: ExpoConfig = {
         speechRecognitionPermission: "To turn the score that you say into numbers."
       }
     ],
+    ["expo-image-picker", { photosPermission: "To choose your profile photo." }],
+    ...(hasFirebase ? ["@react-native-firebase/app", "@react-native-firebase/crashlytics"] : []),
     ["expo-secure-store", { faceIDPermission: false }]
   ],
-  extra: { serverUrl: process.env.SERVER_URL, hasMapsKey: Boolean(mapsKey) }
+  extra: { serverUrl: SERVER_URL, hasFirebase, hasMapsKey: Boolean(mapsKey) }
 };
 
 export default config;

@@ -1,3 +1,9 @@
 import Constants from "expo-constants";
 
-export const SERVER_URL: string = (Constants.expoConfig?.extra?.serverUrl ?? "").replace(/\/$/, "");
+import { chooseServerUrl } from "./chooseServerUrl";
+
+export const SERVER_URL = chooseServerUrl({
+  isDevelopment: __DEV__,
+  configuredUrl: Constants.expoConfig?.extra?.serverUrl,
+  bundlerHost: Constants.expoConfig?.hostUri
+});

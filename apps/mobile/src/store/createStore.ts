@@ -15,6 +15,7 @@ import { syncReducer } from "@/sync/syncSlice";
 import { accountClosed, accountSlice, tokenRefused } from "./account";
 import { keepAccountStored } from "./accountStorage";
 import { connectionSlice } from "./connection";
+import { followAccount } from "./leaveAccount";
 import { locationSlice } from "./locationSlice";
 
 const slices = combineSlices(accountSlice, connectionSlice, locationSlice, api, { sync: syncReducer });
@@ -31,7 +32,7 @@ const reducer = (state: RootState | undefined, action: UnknownAction) =>
 
 export function createStore() {
   const listeners = createListenerMiddleware<RootState, AppDispatch>();
-  for (const keep of [keepAccountStored, keepSocketOpen]) keep(listeners.startListening);
+  for (const keep of [keepAccountStored, keepSocketOpen, followAccount]) keep(listeners.startListening);
   return configureStore({
     reducer,
     middleware: (defaults) =>

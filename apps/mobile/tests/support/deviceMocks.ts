@@ -14,3 +14,4 @@ jest.mock("expo-secure-store", () => {
   };
 });
 jest.mock("@/platform/serverUrl", () => ({ SERVER_URL: "https://server.test" }));
+jest.mock("react-native-passkeys", () => ({ isSupported: () => true, create: jest.fn(), get: jest.fn() }));

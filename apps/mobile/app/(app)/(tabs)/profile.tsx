@@ -1,5 +1,1 @@
-import { Screen } from "@/components/ui";
-
-export default function ProfilePage() {
-  return <Screen place="tab" title="Profile" />;
-}
+export { ProfileScreen as default } from "@/components/account/ProfileScreen";

@@ -1,27 +1,27 @@
-import { zodResolver } from "@hookform/resolvers/zod";
-import { profileChangeSchema } from "@pickleball/shared";
-import { useForm } from "react-hook-form";
+import { Button, Note, Screen, Text } from "@/components/ui";
+import { useAppDispatch } from "@/store/hooks";
+import { signOut } from "@/store/leaveAccount";
 
-import { useChangeProfileMutation } from "@/api/accountApi";
-import { Button, Note, Screen } from "@/components/ui";
-import { FormField } from "@/components/ui/FormField";
-import { useTask } from "@/hooks/useTask";
+import { ProfileFields } from "./ProfileFields";
+import { useProfileForm } from "./useProfileForm";
 
 export function ProfileSetupScreen() {
-  const [changeProfile] = useChangeProfileMutation();
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(profileChangeSchema),
-    defaultValues: { displayName: "" }
-  });
-  const save = useTask(handleSubmit((change) => changeProfile(change).unwrap()));
+  const dispatch = useAppDispatch();
+  const form = useProfileForm();
   return (
     <Screen
       place="root"
       title="Set up your profile"
-      footer={<Button kind="primary" label="Continue" busy={save.busy} onPress={() => save.run()} />}
+      footer={
+        <>
+          <Note tone="danger" text={form.save.error} />
+          <Button kind="primary" label="Continue" busy={form.save.busy} onPress={() => form.save.run()} />
+        </>
+      }
     >
-      <FormField control={control} name="displayName" label="Your name" autoComplete="name" />
-      <Note tone="danger" text={save.error} />
+      <Text tone="muted">This is what other players see. Only a name is needed.</Text>
+      <ProfileFields form={form} />
+      <Button kind="quiet" label="Use another address" onPress={() => dispatch(signOut(false))} />
     </Screen>
   );
 }

@@ -1,11 +1,15 @@
 import { emailSchema, signInCodeSchema } from "@pickleball/shared";
+import { router } from "expo-router";
 import { useState } from "react";
 
 import { useAnswerCodeMutation, useAskForCodeMutation } from "@/api/accountApi";
-import { Button, Field, Screen, Text } from "@/components/ui";
+import { Button, Field, Note, Screen, Text, toastDone } from "@/components/ui";
 import { useTask } from "@/hooks/useTask";
 import { signInWith } from "@/store/accountStorage";
 import { useAppDispatch } from "@/store/hooks";
+
+import { AppMark } from "./AppMark";
+import { PasskeySignIn } from "./PasskeySignIn";
 
 function CodeStep({ email, onBack }: { email: string; onBack(): void }) {
   const dispatch = useAppDispatch();
@@ -16,6 +20,12 @@ function CodeStep({ email, onBack }: { email: string; onBack(): void }) {
     if (!code.success) throw code.error.issues[0];
     const { token } = await answerCode({ email, code: code.data }).unwrap();
     await dispatch(signInWith(token));
+  });
+  const [askForCode] = useAskForCodeMutation();
+  const resend = useTask(async () => {
+    await askForCode({ email }).unwrap();
+    setTyped("");
+    toastDone("A new code is on its way");
   });
 
   return (
@@ -35,6 +45,8 @@ function CodeStep({ email, onBack }: { email: string; onBack(): void }) {
         onChangeText={setTyped}
         onSubmitEditing={() => submit.run(typed)}
       />
+      <Note tone="danger" text={resend.error} />
+      <Button kind="quiet" label="Send a new code" busy={resend.busy} onPress={resend.run} />
     </Screen>
   );
 }
@@ -55,11 +67,19 @@ export function SignInScreen() {
     <Screen
       place="root"
       title="Sign in"
-      footer={<Button kind="primary" label="Email me a code" busy={send.busy} onPress={send.run} />}
+      actions={<Button kind="quiet" label="Privacy" onPress={() => router.push("/privacy")} />}
+      footer={
+        <>
+          <Button kind="primary" label="Email me a code" busy={send.busy} onPress={send.run} />
+          <PasskeySignIn />
+        </>
+      }
     >
-      <Text tone="muted">Fair games, live scores and standings, with or without a signal.</Text>
+      <AppMark />
       <Field
         label="Email"
+        hint="New here? The same code makes your account."
+        autoCorrect={false}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -4,12 +4,14 @@ import { useEffect, useState } from "react";
 import { Provider } from "react-redux";
 
 import { Toasts } from "@/components/ui";
+import { SERVER_URL } from "@/platform/serverUrl";
 import { watchConnection } from "@/realtime/keepSocketOpen";
 import { restoreAccount } from "@/store/accountStorage";
 import { createStore } from "@/store/createStore";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { useBundledFonts } from "@/theme/useBundledFonts";
 
+import { Breakdown } from "./Breakdown";
 import { PageStack } from "./PageStack";
 
 void SplashScreen.preventAutoHideAsync();
@@ -33,6 +35,13 @@ function Pages() {
 
 export function AppShell() {
   const [store] = useState(createStore);
+  if (!SERVER_URL)
+    return (
+      <Breakdown
+        title="This build has no secure server"
+        hint="Build the app with a SERVER_URL that starts with https://."
+      />
+    );
   return (
     <Provider store={store}>
       <StatusBar style="auto" />

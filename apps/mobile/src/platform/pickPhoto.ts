@@ -1,0 +1,17 @@
+import { photoUploadSchema } from "@pickleball/shared";
+import { launchImageLibraryAsync } from "expo-image-picker";
+
+/** Null when the person closes the picker. The system's picker needs no permission. */
+export async function pickPhoto() {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: "images",
+    allowsEditing: true,
+    aspect: [1, 1],
+    quality: 0.5,
+    base64: true
+  });
+  if (!assets?.[0]) return null;
+  const upload = photoUploadSchema.safeParse(assets[0]);
+  if (!upload.success) throw upload.error.issues[0];
+  return upload.data;
+}
