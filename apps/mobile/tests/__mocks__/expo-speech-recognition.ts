@@ -1,0 +1,14 @@
+const handlers = {};
+const allow = async () => ({ granted: true, canAskAgain: true });
+
+export const ExpoSpeechRecognitionModule = {
+  isRecognitionAvailable: () => true,
+  getPermissionsAsync: jest.fn(allow),
+  requestPermissionsAsync: jest.fn(allow),
+  start: jest.fn(),
+  stop: jest.fn(),
+  abort: jest.fn()
+};
+
+export const useSpeechRecognitionEvent = (name, handler) => void (handlers[name] = handler);
+export const emit = (name, event?) => handlers[name](event);
