@@ -1,0 +1,1 @@
+export { PostEventScreen as default } from "@/components/events/PostEventScreen";

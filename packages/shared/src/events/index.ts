@@ -1,0 +1,3 @@
+export * from "./code.ts";
+export * from "./event.ts";
+export * from "./rules.ts";
