@@ -5,3 +5,4 @@ export * from "./session/index.ts";
 export * from "./compete/index.ts";
 export * from "./venues/index.ts";
 export * from "./pastedList/index.ts";
+export * from "./events/index.ts";

@@ -2,6 +2,7 @@ import { compassWord, describeVenueCourts, describeVenueTown } from "@pickleball
 import { router, useLocalSearchParams } from "expo-router";
 
 import { useSetVenueMembershipMutation, useVenueQuery } from "@/api/venuesApi";
+import { VenueEvents } from "@/components/events/VenueEvents";
 import { PointInUse } from "@/components/location/PointInUse";
 import { Badge, Button, Card, Failed, IconButton, Loading, Note, Row, Screen, Text } from "@/components/ui";
 import { useTask } from "@/hooks/useTask";
@@ -74,6 +75,7 @@ export function VenueScreen() {
         <PointInUse />
         <Button icon="corner-up-right" label="Directions" onPress={() => openDirections(venue)} />
       </Card>
+      <VenueEvents venueId={id} />
       <VenueCredit />
     </Screen>
   );
