@@ -48,6 +48,27 @@ CREATE TABLE "tokens" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "event_entries" (
+	"event_id" uuid NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"state" text NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	"checked_in_at" timestamp (3) with time zone,
+	CONSTRAINT "event_entries_event_id_profile_id_pk" PRIMARY KEY("event_id","profile_id")
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"session_id" uuid,
+	"title" text NOT NULL,
+	"venue_id" uuid,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"capacity" integer NOT NULL,
+	"code" text NOT NULL,
+	"visibility" text NOT NULL,
+	CONSTRAINT "events_code_unique" UNIQUE("code")
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"profile_id" uuid NOT NULL,
@@ -147,6 +168,10 @@ ALTER TABLE "passkey_challenges" ADD CONSTRAINT "passkey_challenges_profile_id_p
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "photos" ADD CONSTRAINT "photos_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tokens" ADD CONSTRAINT "tokens_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_entries" ADD CONSTRAINT "event_entries_event_id_events_id_fk" FOREIGN KEY ("event_id") REFERENCES "public"."events"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_entries" ADD CONSTRAINT "event_entries_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notices" ADD CONSTRAINT "notices_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_entries" ADD CONSTRAINT "score_entries_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_entries" ADD CONSTRAINT "score_entries_entered_by_profiles_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -160,6 +185,9 @@ ALTER TABLE "venue_memberships" ADD CONSTRAINT "venue_memberships_venue_id_venue
 ALTER TABLE "venues" ADD CONSTRAINT "venues_added_by_profiles_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "passkeys_profile_id_index" ON "passkeys" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "tokens_profile_id_index" ON "tokens" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "event_entries_profile_id_index" ON "event_entries" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "events_session_id_index" ON "events" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "events_venue_id_starts_at_index" ON "events" USING btree ("venue_id","starts_at");--> statement-breakpoint
 CREATE INDEX "notices_profile_id_created_at_index" ON "notices" USING btree ("profile_id","created_at");--> statement-breakpoint
 CREATE INDEX "notices_session_id_index" ON "notices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "score_entries_session_id_game_id_index" ON "score_entries" USING btree ("session_id","game_id");--> statement-breakpoint

@@ -1,8 +1,15 @@
 import type { Feature } from "./feature.ts";
 import { accountsFeature } from "./modules/accounts/index.ts";
+import { eventsFeature } from "./modules/events/index.ts";
 import { noticesFeature } from "./modules/notices/index.ts";
 import { sessionsFeature } from "./modules/sessions/index.ts";
 import { venuesFeature } from "./modules/venues/index.ts";
 
 /** A feature comes after those that it builds on. Deletion runs through the list backwards. */
-export const features: readonly Feature[] = [accountsFeature, noticesFeature, venuesFeature, sessionsFeature];
+export const features: readonly Feature[] = [
+  accountsFeature,
+  noticesFeature,
+  venuesFeature,
+  sessionsFeature,
+  eventsFeature
+];

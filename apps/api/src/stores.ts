@@ -1,6 +1,8 @@
 import type { Db } from "./database/types.ts";
 import { createProfileStore } from "./modules/accounts/infrastructure/profileStore.ts";
 import { createSignInStore } from "./modules/accounts/infrastructure/signInStore.ts";
+import { createEntryStore } from "./modules/events/infrastructure/entryStore.ts";
+import { createEventStore } from "./modules/events/infrastructure/eventStore.ts";
 import { createNoticeStore } from "./modules/notices/infrastructure/noticeStore.ts";
 import { createSessionListStore } from "./modules/sessions/infrastructure/sessionListStore.ts";
 import { createSessionLogStore } from "./modules/sessions/infrastructure/sessionLogStore.ts";
@@ -13,6 +15,8 @@ export function createStores(db: Db) {
     profiles: createProfileStore(db),
     catalog: createCatalogStore(db),
     venues: createVenueStore(db),
+    events: createEventStore(db),
+    eventEntries: createEntryStore(db),
     notices: createNoticeStore(db),
     sessions: createSessionStore(db),
     sessionLists: createSessionListStore(db),

@@ -21,9 +21,15 @@ export const eventsApi = api.injectEndpoints({
     events: build.infiniteQuery<Page<PostedEvent>, EventFilter, string | null>({
       providesTags: [EVENTS_TAG, "MyVenues"],
       infiniteQueryOptions: byCursor,
-      query: ({ queryArg, pageParam }) => ({ path: "/events", query: { ...queryArg, cursor: pageParam ?? undefined } })
+      query: ({ queryArg, pageParam }) => ({
+        path: "/events",
+        query: { ...queryArg, cursor: pageParam ?? undefined }
+      })
     }),
-    event: build.query<PostedEvent, string>({ ...reads, query: (code) => `/events/${encodeURIComponent(code)}` }),
+    event: build.query<PostedEvent, string>({
+      ...reads,
+      query: (code) => `/events/${encodeURIComponent(code)}`
+    }),
     eventPlay: build.query<SpectatorView, string>({ ...reads, query: (id) => `/events/${id}/play` }),
     eventEntries: build.query<Page<EventEntry>, string>({ ...reads, query: (id) => `/events/${id}/entries` }),
     postEvent: build.mutation<PostedEvent, EventDraft>({

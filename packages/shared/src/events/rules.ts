@@ -7,7 +7,8 @@ export const EVENT_GRACE_HOURS = 24;
 
 export const checkInOpensAt = (startsAt: string) => Date.parse(startsAt) - CHECK_IN_MINUTES * 60_000;
 
-export const holdsPlace = (state: EntryState | null | undefined) => state === "joined" || state === "checked_in";
+export const holdsPlace = (state: EntryState | null | undefined) =>
+  state === "joined" || state === "checked_in";
 
 export interface DeskRow {
   id: string;

@@ -14,6 +14,9 @@ export const eventsFeature: Feature = {
       return Boolean(await deps.stores.events.find(viewAs(deps, viewerId), "id", id));
     }
   },
-  sessionHooks: { changed: followSession },
+  sessionHooks: {
+    changed: followSession,
+    listExpectedIds: (deps, sessionId) => deps.stores.eventEntries.listHolderIds(sessionId)
+  },
   personalData: eventPersonalData
 };

@@ -13,7 +13,8 @@ const [host, ann, bo] = await Promise.all(["Host", "Ann", "Bo"].map((name) => se
 const refusal = async (call) => call.then(({ status, body }) => [status, body.message]);
 const read = (event, person = host) => ok(person.get(`/events/${event.code}`));
 const readSession = (event, person = host) => ok(person.get(`/sessions/${event.sessionId}`));
-const titles = async (person, query) => (await ok(person.get(`/events?${query}`))).items.map((it) => it.title);
+const titles = async (person, query) =>
+  (await ok(person.get(`/events?${query}`))).items.map((it) => it.title);
 
 test("a code ignores case, spaces and dashes, and an unknown one says so", async () => {
   const event = await postNewEvent(host);
@@ -34,7 +35,8 @@ test("only a host posts, once, with a venue if public and at most four places on
   const { id: sessionId } = await ok(host.post("/sessions", { format: "single_court", courts: 1 }));
   const draft = { sessionId, title: "Doubles", startsAt: "2099-03-08T03:30:00-05:00", capacity: 4 };
   assert.equal((await ann.post("/events", draft)).status, 404);
-  for (const wrong of [{ visibility: "public" }, { capacity: 5 }, { startsAt: inMinutes(-1500) }, { venueId: randomUUID() }]) {
+  assert.equal((await host.post("/events", { ...draft, visibility: "public" })).status, 400);
+  for (const wrong of [{ capacity: 5 }, { startsAt: inMinutes(-1500) }, { venueId: randomUUID() }]) {
     assert.equal((await host.post("/events", { ...draft, ...wrong })).status, 422, JSON.stringify(wrong));
   }
   assert.equal((await ok(host.post("/events", draft))).startsAt, "2099-03-08T08:30:00.000Z");
@@ -86,7 +88,14 @@ test("whoever checks in is drawn next round, the desk hears at once, and a leave
   await ok(mark(ann, event, "checked_in"));
   await desk.next((message) => message.tags?.includes("Events"));
   const [first] = (await readSession(event)).rounds[0].games;
-  await ok(host.post(`/games/${first.id}/score`, { id: randomUUID(), scoreA: 11, scoreB: 5, enteredAt: inMinutes(0) }));
+  await ok(
+    host.post(`/games/${first.id}/score`, {
+      id: randomUUID(),
+      scoreA: 11,
+      scoreB: 5,
+      enteredAt: inMinutes(0)
+    })
+  );
   await ok(host.post(`/sessions/${event.sessionId}/advance`, { afterRound: 1 }));
   await ok(mark(ann, event, "left"));
   const { players, rounds } = await readSession(event);
@@ -101,16 +110,26 @@ test("a player whom the host sends home on court gives up their place", async ()
   await ok(join(ann, event));
   await ok(mark(ann, event, "checked_in"));
   const [{ id: playerId }] = (await readSession(event)).players;
-  const command = { id: randomUUID(), at: inMinutes(0), sessionId: event.sessionId, type: "setPresence", playerId, presence: "left" };
-  await ok(host.post("/sync", { commands: [command] }));
+  const command = {
+    id: randomUUID(),
+    at: inMinutes(0),
+    sessionId: event.sessionId,
+    type: "setPresence",
+    playerId,
+    presence: "left"
+  };
+  await ok(host.post("/sync", { commands: [command], have: [] }));
   assert.equal((await read(event, ann)).myState, "left");
 });
 
 test("nearby is public open events within 50 km, of the home point if no other is given", async () => {
   const me = await server.signUp("Cy", { homeLat: 40, homeLng: -100 });
-  const venueAt = async (km) => (await ok(host.post("/venues", { name: `Park ${km}`, lat: 40 + km / 111.195, lng: -100 }))).id;
+  const venueAt = async (km) =>
+    (await ok(host.post("/venues", { name: `Park ${km}`, lat: 40 + km / 111.195, lng: -100 }))).id;
   const [venueId, farId] = [await venueAt(49.9), await venueAt(50.1)];
-  await ok(join(ann, await postNewEvent(host, { title: "Full", venueId, visibility: "public", capacity: 1 })));
+  await ok(
+    join(ann, await postNewEvent(host, { title: "Full", venueId, visibility: "public", capacity: 1 }))
+  );
   await postNewEvent(host, { title: "Near", venueId, visibility: "public", startsAt: inMinutes(90) });
   await postNewEvent(host, { title: "Far", venueId: farId, visibility: "public" });
   await ok(join(me, await postNewEvent(host, { title: "Secret", venueId })));
@@ -137,7 +156,10 @@ test("a deleted host's event passes to whoever joined first, and with nobody it 
   await ok(join(bo, wanted));
   await ok(join(ann, wanted));
   const duty = (await ok(eve.get("/me/duties"))).items.find((it) => it.id === wanted.sessionId);
-  assert.deepEqual(duty.candidates.map((it) => it.displayName), ["Bo", "Ann"]);
+  assert.deepEqual(
+    duty.candidates.map((it) => it.displayName),
+    ["Bo", "Ann"]
+  );
   await ok(eve.delete("/me"));
   assert.equal((await read(wanted, bo)).isHost, true);
   assert.equal((await bo.get(`/events/${empty.code}`)).status, 410);

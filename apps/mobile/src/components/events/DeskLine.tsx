@@ -14,18 +14,41 @@ export function DeskLine({ row, session }: { row: DeskRow; session: Session }) {
   const picksTeam = isHere && player && session.teams.length > 0;
 
   function mark(next: EntryState) {
-    if (entry) return setEntry({ ...entry, state: next }).unwrap().catch(toastFailure);
-    return attempt({ type: "setPresence", playerId: row.id, presence: next === "checked_in" ? "active" : "left" });
+    if (entry)
+      return setEntry({ ...entry, state: next })
+        .unwrap()
+        .catch(toastFailure);
+    return attempt({
+      type: "setPresence",
+      playerId: row.id,
+      presence: next === "checked_in" ? "active" : "left"
+    });
   }
 
-  const detail = [STATES[state], !entry && "Added by the host", picksTeam && !player.teamId && "Needs a team"];
+  const detail = [
+    STATES[state],
+    !entry && "Added by the host",
+    picksTeam && !player.teamId && "Needs a team"
+  ];
   return (
     <Column gap={0}>
       <Row>
         <Column grow>
-          <Toggle label={name} detail={detail.filter(Boolean).join(" · ")} value={isHere} onChange={(on) => mark(on ? "checked_in" : "joined")} />
+          <Toggle
+            label={name}
+            detail={detail.filter(Boolean).join(" · ")}
+            value={isHere}
+            onChange={(on) => mark(on ? "checked_in" : "joined")}
+          />
         </Column>
-        {state === "joined" && <Button kind="quiet" label="No-show" aria-label={`Mark ${name} as a no-show`} onPress={() => mark("no_show")} />}
+        {state === "joined" && (
+          <Button
+            kind="quiet"
+            label="No-show"
+            aria-label={`Mark ${name} as a no-show`}
+            onPress={() => mark("no_show")}
+          />
+        )}
       </Row>
       {picksTeam && (
         <Row wrap style={{ paddingBottom: 8 }}>

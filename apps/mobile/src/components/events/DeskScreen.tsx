@@ -18,7 +18,15 @@ function Desk({ event }: { event: PostedEvent }) {
     <Screen
       title="Check-in desk"
       subtitle={`${event.title} · ${event.code}`}
-      footer={event.isHost && <Button kind="primary" label="Open session" onPress={() => router.navigate(`/session/${event.sessionId}`)} />}
+      footer={
+        event.isHost && (
+          <Button
+            kind="primary"
+            label="Open session"
+            onPress={() => router.navigate(`/session/${event.sessionId}`)}
+          />
+        )
+      }
     >
       <Loaded query={entries}>
         {({ items }) => {
@@ -30,9 +38,13 @@ function Desk({ event }: { event: PostedEvent }) {
               <Text role="status" variant="score">
                 {rows.filter((row) => row.state === "checked_in").length} checked in
               </Text>
-              <Text tone="muted">{describePlaces(event)}. Whoever checks in is drawn from the next round.</Text>
+              <Text tone="muted">
+                {describePlaces(event)}. Whoever checks in is drawn from the next round.
+              </Text>
               <WalkInForm sessionId={session.id} />
-              {rows.length === 0 && <Empty icon="users" title="Nobody has joined yet" hint="Share the code, or add a walk-in." />}
+              {rows.length === 0 && (
+                <Empty icon="users" title="Nobody has joined yet" hint="Share the code, or add a walk-in." />
+              )}
               <RowGroup>
                 {rows.map((row) => (
                   <DeskLine key={row.id} row={row} session={session} />

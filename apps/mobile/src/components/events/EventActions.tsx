@@ -26,7 +26,9 @@ export function EventActions({ event }: { event: PostedEvent }) {
   return (
     <>
       <Note tone="danger" text={error} />
-      {myState === "no_show" && <Note tone="next" text="The host marked you as a no-show. Join again if you are coming." />}
+      {myState === "no_show" && (
+        <Note tone="next" text="The host marked you as a no-show. Join again if you are coming." />
+      )}
       {myState === "joined" && !canCheckIn && (
         <Text variant="small" tone="muted" center>
           Check-in opens {describeStart(checkInOpensAt(event.startsAt))}
@@ -34,16 +36,35 @@ export function EventActions({ event }: { event: PostedEvent }) {
       )}
       <Row>
         {holdsPlace(myState) ? (
-          <Button grow label="Leave" disabled={busy} onPress={() => (myState === "checked_in" ? setLeaving(true) : run("left"))} />
+          <Button
+            grow
+            label="Leave"
+            disabled={busy}
+            onPress={() => (myState === "checked_in" ? setLeaving(true) : run("left"))}
+          />
         ) : (
           <Button grow kind={kind} label="Join" busy={busy} onPress={() => run("joined")} />
         )}
-        {myState === "joined" && canCheckIn && <Button grow kind={kind} label="Check in" busy={busy} onPress={() => run("checked_in")} />}
+        {myState === "joined" && canCheckIn && (
+          <Button grow kind={kind} label="Check in" busy={busy} onPress={() => run("checked_in")} />
+        )}
         {(isHost || myState === "checked_in") && (
-          <Button grow kind={kind} label="Open session" onPress={() => router.navigate(`/session/${event.sessionId}`)} />
+          <Button
+            grow
+            kind={kind}
+            label="Open session"
+            onPress={() => router.navigate(`/session/${event.sessionId}`)}
+          />
         )}
       </Row>
-      {isHost && <Button kind="primary" icon="check-square" label="Check-in desk" onPress={() => router.push(`${eventPath(event.code)}/desk`)} />}
+      {isHost && (
+        <Button
+          kind="primary"
+          icon="check-square"
+          label="Check-in desk"
+          onPress={() => router.push(`${eventPath(event.code)}/desk`)}
+        />
+      )}
       {isLeaving && (
         <ConfirmSheet
           destructive

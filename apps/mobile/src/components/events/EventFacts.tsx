@@ -17,7 +17,12 @@ export function EventFacts({ event }: { event: PostedEvent }) {
       <RowGroup>
         <ListRow icon="calendar" title={describeStart(event.startsAt)} />
         {venue && (
-          <ListRow icon="map-pin" title={venue.name} detail={describeVenueTown(venue)} onPress={() => router.push(`/venue/${venue.id}`)} />
+          <ListRow
+            icon="map-pin"
+            title={venue.name}
+            detail={describeVenueTown(venue)}
+            onPress={() => router.push(`/venue/${venue.id}`)}
+          />
         )}
         <ListRow
           icon="users"

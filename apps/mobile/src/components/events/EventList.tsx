@@ -24,7 +24,8 @@ function EventRow({ event }: { event: PostedEvent }) {
 
 /** Events, soonest first. It sits in a page that scrolls. */
 export function EventList({ filter, empty }: { filter: EventFilter; empty: ReactNode }) {
-  const { currentData, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } = useEventsInfiniteQuery(filter);
+  const { currentData, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } =
+    useEventsInfiniteQuery(filter);
   const wasShown = useRef(false);
   // Home stays mounted, so it would otherwise never learn of a new event.
   useFocusEffect(
@@ -37,7 +38,12 @@ export function EventList({ filter, empty }: { filter: EventFilter; empty: React
   const events = currentData?.pages.flatMap((page) => page.items);
   if (!events && !error) return <Loading />;
   if (!events) {
-    return <Note text={explainFailure(error)} action={<Button kind="quiet" label="Reload" onPress={() => refetch()} />} />;
+    return (
+      <Note
+        text={explainFailure(error)}
+        action={<Button kind="quiet" label="Reload" onPress={() => refetch()} />}
+      />
+    );
   }
   if (events.length === 0) return empty;
   return (
@@ -47,7 +53,9 @@ export function EventList({ filter, empty }: { filter: EventFilter; empty: React
           <EventRow key={event.id} event={event} />
         ))}
       </RowGroup>
-      {hasNextPage && <Button label="More events" busy={isFetchingNextPage} onPress={() => fetchNextPage()} />}
+      {hasNextPage && (
+        <Button label="More events" busy={isFetchingNextPage} onPress={() => fetchNextPage()} />
+      )}
     </>
   );
 }

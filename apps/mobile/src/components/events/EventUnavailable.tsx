@@ -11,7 +11,10 @@ export function EventUnavailable({ event, error, isGone, refetch }: ReturnType<t
       {isGone ? (
         <Empty icon="calendar" title={explainFailure(error)}>
           {event && (event.isHost || event.myState === "checked_in") && (
-            <Button label="See the results" onPress={() => router.replace(`/session/${event.sessionId}/results`)} />
+            <Button
+              label="See the results"
+              onPress={() => router.replace(`/session/${event.sessionId}/results`)}
+            />
           )}
           <Button label="Try another code" onPress={() => router.replace("/join")} />
         </Empty>

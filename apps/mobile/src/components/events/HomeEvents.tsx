@@ -17,12 +17,17 @@ export function HomeEvents() {
   return (
     <>
       <Section title="My upcoming events">
-        <EventList filter={{ list: "mine" }} empty={<Text tone="muted">Events that you join or host show here.</Text>} />
+        <EventList
+          filter={{ list: "mine" }}
+          empty={<Text tone="muted">Events that you join or host show here.</Text>}
+        />
       </Section>
       <Section title="Events at my venues">
         <EventList
           filter={{ list: "myVenues" }}
-          empty={<Text tone="muted">Nothing posted. Join the venues where you play to see their events.</Text>}
+          empty={
+            <Text tone="muted">Nothing posted. Join the venues where you play to see their events.</Text>
+          }
         />
         <Button icon="map-pin" label="Nearby events" onPress={() => router.push("/nearby")} />
       </Section>

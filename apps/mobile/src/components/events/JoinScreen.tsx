@@ -33,7 +33,15 @@ export function JoinScreen() {
   return (
     <Screen
       title="Join an event"
-      footer={<Button kind="primary" label="Find event" busy={open.busy} disabled={!typed.trim()} onPress={() => open.run(typed)} />}
+      footer={
+        <Button
+          kind="primary"
+          label="Find event"
+          busy={open.busy}
+          disabled={!typed.trim()}
+          onPress={() => open.run(typed)}
+        />
+      }
     >
       {isScanning && <Scanner onScan={takeScan} />}
       <Field

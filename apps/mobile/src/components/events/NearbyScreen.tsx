@@ -15,10 +15,20 @@ export function NearbyScreen() {
       {near ? (
         <EventList
           filter={{ near }}
-          empty={<Empty icon="calendar" title="No open events near here" hint="Post a session of your own, or ask a host for their code." />}
+          empty={
+            <Empty
+              icon="calendar"
+              title="No open events near here"
+              hint="Post a session of your own, or ask a host for their code."
+            />
+          }
         />
       ) : (
-        <Empty icon="map-pin" title="Where do you play?" hint="Tap Near me to use your location or set a home point." />
+        <Empty
+          icon="map-pin"
+          title="Where do you play?"
+          hint="Tap Near me to use your location or set a home point."
+        />
       )}
     </Screen>
   );

@@ -22,12 +22,20 @@ const HALF_HOUR_MS = 30 * 60_000;
 
 const VISIBILITIES = [
   { value: "public", label: "Public", detail: "Listed at its venue and to players nearby.", icon: "globe" },
-  { value: "code", label: "Code only", detail: "Only people with the code or the QR can find it.", icon: "lock" }
+  {
+    value: "code",
+    label: "Code only",
+    detail: "Only people with the code or the QR can find it.",
+    icon: "lock"
+  }
 ] as const;
 
 function countPlaces({ format, players }: Session) {
   if (format !== "single_court") return MAX_SESSION_PLAYERS;
-  return Math.max(1, MAX_SINGLE_COURT_PLAYERS - players.filter((player) => player.presence !== "left").length);
+  return Math.max(
+    1,
+    MAX_SINGLE_COURT_PLAYERS - players.filter((player) => player.presence !== "left").length
+  );
 }
 
 const suggestDraft = (session: Session): EventDraft => ({
@@ -42,7 +50,10 @@ const suggestDraft = (session: Session): EventDraft => ({
 export function PostEventForm({ session }: { session: Session }) {
   const [venue, setVenue] = useState<Venue | null>(null);
   const [suggested] = useState(() => suggestDraft(session));
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(eventDraftSchema), defaultValues: suggested });
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(eventDraftSchema),
+    defaultValues: suggested
+  });
   const [postEvent] = usePostEventMutation();
   const post = useTask((draft: EventDraft) => postEvent(draft).unwrap());
 
@@ -77,21 +88,40 @@ export function PostEventForm({ session }: { session: Session }) {
         control={control}
         name="startsAt"
         render={({ field, fieldState }) => (
-          <DateTimeField label="Starts" value={field.value} error={fieldState.error && "Choose a date and a time"} onChange={field.onChange} />
+          <DateTimeField
+            label="Starts"
+            value={field.value}
+            error={fieldState.error && "Choose a date and a time"}
+            onChange={field.onChange}
+          />
         )}
       />
       <Controller
         control={control}
         name="capacity"
         render={({ field }) => (
-          <Stepper label="Capacity" detail="How many can join" min={1} max={countPlaces(session)} value={field.value} onChange={field.onChange} />
+          <Stepper
+            label="Capacity"
+            detail="How many can join"
+            min={1}
+            max={countPlaces(session)}
+            value={field.value}
+            onChange={field.onChange}
+          />
         )}
       />
       <Controller
         control={control}
         name="visibility"
         rules={{ deps: "venueId" }}
-        render={({ field }) => <ChoiceCards label="Who can find it" options={VISIBILITIES} value={field.value} onChange={field.onChange} />}
+        render={({ field }) => (
+          <ChoiceCards
+            label="Who can find it"
+            options={VISIBILITIES}
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
       />
     </Screen>
   );

@@ -17,7 +17,11 @@ export function PostEventScreen() {
   if (session && isHost && !isLoading) return <PostEventForm session={session} />;
   return (
     <Screen title="Post as event">
-      {isLoading || status === "loading" ? <Loading /> : <Empty icon="calendar" title="Only a session's host can post it" />}
+      {isLoading || status === "loading" ? (
+        <Loading />
+      ) : (
+        <Empty icon="calendar" title="Only a session's host can post it" />
+      )}
     </Screen>
   );
 }

@@ -7,7 +7,9 @@ export function VenueEvents({ venueId }: { venueId: string }) {
     <Section title="Events here">
       <EventList
         filter={{ venueId }}
-        empty={<Text tone="muted">No events yet. To hold one here, make a session and post it as an event.</Text>}
+        empty={
+          <Text tone="muted">No events yet. To hold one here, make a session and post it as an event.</Text>
+        }
       />
     </Section>
   );

@@ -24,7 +24,15 @@ export function WalkInForm({ sessionId }: { sessionId: string }) {
       autoCapitalize="words"
       onChangeText={setName}
       onSubmitEditing={() => add.run()}
-      trailing={<Button icon="user-plus" label="Add" aria-label="Add walk-in" busy={add.busy} onPress={() => add.run()} />}
+      trailing={
+        <Button
+          icon="user-plus"
+          label="Add"
+          aria-label="Add walk-in"
+          busy={add.busy}
+          onPress={() => add.run()}
+        />
+      }
     />
   );
 }

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 
+import { HomeEvents, JoinActions } from "@/components/events/HomeEvents";
 import { playAgainPath } from "@/components/setup/playAgainPath";
 import { Button, Card, Column, Empty, ListRow, Loading, RowGroup, Screen, Section } from "@/components/ui";
 import { useSessionList } from "@/hooks/session/useSessionList";
@@ -27,6 +28,7 @@ export function HomeScreen() {
       <Column gap={8}>
         <Button kind="primary" icon="zap" label="Quick start" onPress={() => router.push("/quick-start")} />
         <Button icon="plus" label="New session" onPress={() => router.push("/new-session")} />
+        <JoinActions />
         {last && (
           <Card style={{ paddingVertical: 0 }}>
             <ListRow
@@ -38,6 +40,7 @@ export function HomeScreen() {
           </Card>
         )}
       </Column>
+      <HomeEvents />
       {past.items.length > 0 && (
         <Section
           title="Past sessions"

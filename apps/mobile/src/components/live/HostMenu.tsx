@@ -22,6 +22,14 @@ export function HostMenu() {
     <Sheet title="Session menu" onClose={close}>
       <RowGroup>
         {isOpen && <ListRow icon="user-plus" title="Add players" onPress={() => open(<AddPlayersSheet />)} />}
+        {isOpen && (
+          <ListRow
+            icon="calendar"
+            title="Post as event"
+            detail="Or open its code and check-in desk"
+            onPress={goTo("event")}
+          />
+        )}
         {round && (
           <ListRow
             icon="skip-forward"

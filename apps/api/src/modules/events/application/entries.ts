@@ -56,7 +56,13 @@ function requireOwnMove(event: EventRecord, state: EntryState, now: Date) {
   }
 }
 
-export function setEntryState(deps: Deps, viewerId: string, eventId: string, profileId: string, state: EntryState) {
+export function setEntryState(
+  deps: Deps,
+  viewerId: string,
+  eventId: string,
+  profileId: string,
+  state: EntryState
+) {
   return deps.transaction(async (tx) => {
     const { event, session } = await lockEvent(tx, viewerId, eventId);
     if (!event.isHost && profileId !== viewerId) throw hostsOnly();

@@ -23,7 +23,10 @@ export const viewAs = (deps: Deps, viewerId: string) => ({ viewerId, now: deps.n
 const unknownEvent = () => new Refusal("not_found", UNKNOWN_EVENT_CODE);
 
 const drawCode = () =>
-  Array.from({ length: EVENT_CODE_LENGTH }, () => EVENT_CODE_ALPHABET[randomInt(EVENT_CODE_ALPHABET.length)]).join("");
+  Array.from(
+    { length: EVENT_CODE_LENGTH },
+    () => EVENT_CODE_ALPHABET[randomInt(EVENT_CODE_ALPHABET.length)]
+  ).join("");
 
 /** Reaches whoever has the event open, and the Home of those named. */
 export function announceEvent(deps: Deps, eventId: string, profileIds: string[] = []) {
@@ -65,7 +68,12 @@ export function postEvent(deps: Deps, viewerId: string, draft: EventDraft) {
       throw new Refusal("conflict", "A session that has ended can't be posted", "session_ended");
     }
     const [posted] = await tx.stores.events.list(viewAs(tx, viewerId), { sessionId }, 1);
-    if (posted) throw new Refusal("conflict", `This session is already posted, with the code ${posted.code}`, "already_posted");
+    if (posted)
+      throw new Refusal(
+        "conflict",
+        `This session is already posted, with the code ${posted.code}`,
+        "already_posted"
+      );
     const limit = findPlayerLimit(session.format, draft.capacity);
     if (limit) throw new Refusal("invalid", limit, "player_limit");
     if (Date.parse(draft.startsAt) + EVENT_GRACE_HOURS * 3_600_000 <= tx.now().getTime()) {

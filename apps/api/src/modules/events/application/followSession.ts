@@ -7,7 +7,8 @@ const isPresent = ({ players }: Session, profileId: string) =>
   players.some((player) => player.profileId === profileId && player.presence !== "left");
 
 /** All that an event shows of its session. A running score is not part of it. */
-const describeShown = (session: Session) => JSON.stringify([session.status, session.hostId, session.players, rankSession(session)]);
+const describeShown = (session: Session) =>
+  JSON.stringify([session.status, session.hostId, session.players, rankSession(session)]);
 
 /** Keeps entries in step with what the host does on court, such as sending someone home. */
 export async function followSession(tx: Deps, before: Session, after: Session) {
@@ -18,7 +19,12 @@ export async function followSession(tx: Deps, before: Session, after: Session) {
     for (const { profileId, state } of entries) {
       const isHere = isPresent(after, profileId);
       if (isHere === isPresent(before, profileId) || isHere === (state === "checked_in")) continue;
-      await tx.stores.eventEntries.put(eventId, profileId, isHere ? "checked_in" : "left", tx.now().toISOString());
+      await tx.stores.eventEntries.put(
+        eventId,
+        profileId,
+        isHere ? "checked_in" : "left",
+        tx.now().toISOString()
+      );
     }
     // The title was typed by a host whose account is now deleted.
     if (before.hostId && !after.hostId) await tx.stores.events.rename(eventId, "Past event");

@@ -6,7 +6,12 @@ import { listVenuesWithin } from "../../venues/application/search.ts";
 import { toPostedEvent, type EventSelection } from "../domain/eventRecord.ts";
 import { viewAs } from "./events.ts";
 
-async function listPage(deps: Deps, viewerId: string, selection: EventSelection, { limit, cursor }: EventListQuery) {
+async function listPage(
+  deps: Deps,
+  viewerId: string,
+  selection: EventSelection,
+  { limit, cursor }: EventListQuery
+) {
   const found = await deps.stores.events.list(viewAs(deps, viewerId), selection, limit + 1, cursor);
   const items = found.slice(0, limit).map(toPostedEvent);
   return { items, nextCursor: found.length > limit ? (items.at(-1)?.id ?? null) : null };
@@ -19,7 +24,9 @@ async function findHomePoint(deps: Deps, viewerId: string) {
 
 async function listNearby(deps: Deps, viewerId: string, query: EventListQuery) {
   const point = query.near ?? (await findHomePoint(deps, viewerId));
-  const venues = point ? await listVenuesWithin(deps, point, Math.min(query.near?.km ?? NEARBY_KM, NEARBY_KM)) : [];
+  const venues = point
+    ? await listVenuesWithin(deps, point, Math.min(query.near?.km ?? NEARBY_KM, NEARBY_KM))
+    : [];
   const distances = new Map(venues.map((venue) => [venue.id, venue.distanceKm]));
   const selection = { venueIds: [...distances.keys()] };
   const items: PostedEvent[] = [];
@@ -36,7 +43,11 @@ async function listNearby(deps: Deps, viewerId: string, query: EventListQuery) {
   };
 }
 
-export async function listEvents(deps: Deps, viewerId: string, query: EventListQuery): Promise<Page<PostedEvent>> {
+export async function listEvents(
+  deps: Deps,
+  viewerId: string,
+  query: EventListQuery
+): Promise<Page<PostedEvent>> {
   const { list, sessionId, venueId } = query;
   const listOf = (selection: EventSelection) => listPage(deps, viewerId, selection, query);
   if (sessionId) return listOf({ sessionId: (await readSession(deps, sessionId, viewerId)).id });

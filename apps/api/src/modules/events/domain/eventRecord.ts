@@ -19,7 +19,11 @@ export interface EventRecord extends Omit<PostedEvent, "status" | "joinedCount">
 /** Whether there is a place for someone who holds none. */
 export function hasRoom({ holderIds, capacity, courtPlayers, format }: EventRecord, profileId = "newcomer") {
   const present = (courtPlayers ?? []).filter((player) => player.presence !== "left");
-  const people = new Set([profileId, ...holderIds, ...present.map((player) => player.profileId ?? player.id)]);
+  const people = new Set([
+    profileId,
+    ...holderIds,
+    ...present.map((player) => player.profileId ?? player.id)
+  ]);
   return holderIds.length < capacity && !findPlayerLimit(format, people.size);
 }
 

@@ -88,6 +88,7 @@ export const eventRoutes = [
     params: idParams.extend({ profileId: idSchema }),
     body: z.object({ state: entryStateSchema }),
     response: eventEntrySchema,
-    handle: ({ deps, viewerId, params, body }) => setEntryState(deps, viewerId, params.id, params.profileId, body.state)
+    handle: ({ deps, viewerId, params, body }) =>
+      setEntryState(deps, viewerId, params.id, params.profileId, body.state)
   })
 ];

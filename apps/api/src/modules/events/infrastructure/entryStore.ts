@@ -16,7 +16,9 @@ export function createEntryStore(db: Db) {
       .select({ ...entryColumns, displayName: profiles.displayName })
       .from(eventEntries)
       .innerJoin(profiles, eq(profiles.id, eventEntries.profileId))
-      .where(and(eq(eventEntries.eventId, eventId), profileId ? eq(eventEntries.profileId, profileId) : undefined))
+      .where(
+        and(eq(eventEntries.eventId, eventId), profileId ? eq(eventEntries.profileId, profileId) : undefined)
+      )
       .orderBy(joinedAt, eventEntries.profileId);
 
   return {
@@ -49,6 +51,9 @@ export function createEntryStore(db: Db) {
         .where(eq(eventEntries.profileId, profileId)),
 
     forget: (profileId: string) =>
-      db.delete(eventEntries).where(eq(eventEntries.profileId, profileId)).returning({ eventId: eventEntries.eventId })
+      db
+        .delete(eventEntries)
+        .where(eq(eventEntries.profileId, profileId))
+        .returning({ eventId: eventEntries.eventId })
   };
 }

@@ -1,4 +1,10 @@
-import { EVENT_GRACE_HOURS, type EntryState, type EventDraft, type SessionFormat, type SessionPlayer } from "@pickleball/shared";
+import {
+  EVENT_GRACE_HOURS,
+  type EntryState,
+  type EventDraft,
+  type SessionFormat,
+  type SessionPlayer
+} from "@pickleball/shared";
 import { and, eq, getTableColumns, gt, inArray, not, sql, type SQL } from "drizzle-orm";
 import { union } from "drizzle-orm/pg-core";
 
@@ -19,7 +25,11 @@ const isClosedAt = (now: string) => sql<boolean>`(${sessions.status} in ('finish
 
 export function createEventStore(db: Db) {
   function select({ viewerId, now }: Viewing, where: SQL | undefined, limit: number): Promise<EventRecord[]> {
-    const hosts = and(eq(sessionMembers.sessionId, sessions.id), eq(sessionMembers.profileId, viewerId), sessionMembers.isHost);
+    const hosts = and(
+      eq(sessionMembers.sessionId, sessions.id),
+      eq(sessionMembers.profileId, viewerId),
+      sessionMembers.isHost
+    );
     return db
       .select({
         ...getTableColumns(events),
@@ -33,7 +43,9 @@ export function createEventStore(db: Db) {
           where ${itsEntries} and ${eventEntries.profileId} = ${viewerId})`,
         holderIds: sql<string[]>`to_jsonb(array(select ${eventEntries.profileId} from ${eventEntries}
           where ${itsEntries} and ${HOLDS_PLACE}))`,
-        courtPlayers: sql<SessionPlayer[] | null>`case when ${format} = 'single_court' then ${sessions.players} end`
+        courtPlayers: sql<
+          SessionPlayer[] | null
+        >`case when ${format} = 'single_court' then ${sessions.players} end`
       })
       .from(events)
       .innerJoin(sessions, eq(sessions.id, events.sessionId))
@@ -45,7 +57,10 @@ export function createEventStore(db: Db) {
 
   const idsOf = (profileId: string) =>
     union(
-      db.select({ id: eventEntries.eventId }).from(eventEntries).where(and(eq(eventEntries.profileId, profileId), HOLDS_PLACE)),
+      db
+        .select({ id: eventEntries.eventId })
+        .from(eventEntries)
+        .where(and(eq(eventEntries.profileId, profileId), HOLDS_PLACE)),
       db
         .select({ id: events.id })
         .from(sessionMembers)
@@ -62,14 +77,19 @@ export function createEventStore(db: Db) {
   }
 
   return {
-    find: async (viewing: Viewing, key: "id" | "code", value: string) => (await select(viewing, eq(events[key], value), 1)).at(0),
+    find: async (viewing: Viewing, key: "id" | "code", value: string) =>
+      (await select(viewing, eq(events[key], value), 1)).at(0),
 
     /** Those that have not closed, soonest first. */
     list(viewing: Viewing, selection: EventSelection, limit: number, afterId?: string) {
       const isLater = afterId
         ? sql`(${events.startsAt}, ${events.id}) > (select starts_at, id from events as seen where seen.id = ${afterId})`
         : undefined;
-      return select(viewing, and(match(selection, viewing.now), not(isClosedAt(viewing.now)), isLater), limit);
+      return select(
+        viewing,
+        and(match(selection, viewing.now), not(isClosedAt(viewing.now)), isLater),
+        limit
+      );
     },
 
     async listIdsOfSession(sessionId: string) {
@@ -86,7 +106,9 @@ export function createEventStore(db: Db) {
 
     /** False if the code is taken. */
     async add(event: EventDraft & { id: string; code: string }) {
-      return (await db.insert(events).values(event).onConflictDoNothing().returning({ id: events.id })).length > 0;
+      return (
+        (await db.insert(events).values(event).onConflictDoNothing().returning({ id: events.id })).length > 0
+      );
     },
 
     async rename(id: string, title: string) {

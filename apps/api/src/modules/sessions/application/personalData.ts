@@ -15,10 +15,14 @@ import { saveSession } from "./saveSession.ts";
 
 const isOpen = ({ status }: Session) => status === "draft" || status === "live";
 
-/** Co-hosts, then players in the order they were added, and last those who have gone home. */
-function listSuccessorIds({ hostId, coHostIds, players }: Session) {
-  const ordered = [...players].sort((a, b) => Number(a.presence === "left") - Number(b.presence === "left"));
-  const ids = [...coHostIds, ...ordered.flatMap((player) => player.profileId ?? [])];
+/** Co-hosts, then players in the order they were added, then those expected, and last those who have gone home. */
+async function listSuccessorIds(deps: Deps, { id: sessionId, hostId, coHostIds, players }: Session) {
+  const idsOf = (hasLeft: boolean) =>
+    players.filter((it) => (it.presence === "left") === hasLeft).flatMap((it) => it.profileId ?? []);
+  const expected = await Promise.all(
+    deps.features.map((it) => it.sessionHooks?.listExpectedIds?.(deps, sessionId) ?? [])
+  );
+  const ids = [...coHostIds, ...idsOf(false), ...expected.flat(), ...idsOf(true)];
   return [...new Set(ids)].filter((id) => id !== hostId);
 }
 
@@ -27,7 +31,7 @@ const findSessionsOf = async (deps: Deps, profileId: string) =>
 
 /** An ended session passes to nobody: that would let a player rewrite its results. */
 async function handOver(tx: Deps, session: Session, chosenId: string | undefined): Promise<Session> {
-  const successorIds = listSuccessorIds(session);
+  const successorIds = await listSuccessorIds(tx, session);
   const hostId = successorIds.find((id) => id === chosenId) ?? successorIds[0];
   if (!hostId) {
     const now = tx.now().toISOString();
@@ -65,13 +69,14 @@ export const sessionPersonalData: PersonalData = {
     const hosted = (await findSessionsOf(deps, profileId)).filter(
       (it) => it.hostId === profileId && isOpen(it)
     );
-    const people = await deps.stores.profiles.findPeople([...new Set(hosted.flatMap(listSuccessorIds))]);
+    const successors = await Promise.all(hosted.map((session) => listSuccessorIds(deps, session)));
+    const people = await deps.stores.profiles.findPeople([...new Set(successors.flat())]);
     const names = new Map(people.map(({ id, displayName }) => [id, displayName]));
-    return hosted.map((session) => ({
+    return hosted.map((session, index) => ({
       id: session.id,
       kind: "session",
       title: session.theme ?? formatLabel(session.format),
-      candidates: listSuccessorIds(session).map((id) => ({ id, displayName: names.get(id) ?? "" })),
+      candidates: (successors[index] ?? []).map((id) => ({ id, displayName: names.get(id) ?? "" })),
       withoutSuccessor: session.status === "live" ? "The session finishes" : "The session is cancelled"
     }));
   },
