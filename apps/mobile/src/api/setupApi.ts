@@ -15,7 +15,7 @@ export const setupApi = api.injectEndpoints({
       }),
       invalidatesTags: ["SpectatorLink"]
     }),
-    spectate: build.query<SpectatorView | null, string>({
+    spectate: build.query<SpectatorView, string>({
       query: (token) => `/spectate/${encodeURIComponent(token)}`
     })
   })

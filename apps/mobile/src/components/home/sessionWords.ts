@@ -1,7 +1,5 @@
 import { formatLabel, type SessionSummary } from "@pickleball/shared";
 
-export const countOf = (count: number, noun: string) => `${count} ${noun}${count === 1 ? "" : "s"}`;
-
 export const titleOf = ({ theme, format }: Pick<SessionSummary, "theme" | "format">) =>
   theme ?? formatLabel(format);
 

@@ -1,6 +1,7 @@
 import { findPlayerLimit } from "@pickleball/shared";
 import { useRef, useState } from "react";
 
+import { describeRules } from "@/components/live/wording";
 import { PlayerPicker, type PlayerPickerHandle } from "@/components/players/PlayerPicker";
 import { Button, ListRow, Note, RowGroup, Screen, Sheet } from "@/components/ui";
 import { useSetup } from "@/hooks/setup/useSetup";
@@ -9,7 +10,7 @@ import { CourtStyleChoice } from "./CourtStyleChoice";
 import { ResumedNote } from "./ResumedNote";
 import { RuleFields } from "./RuleFields";
 import type { SetupScreenProps } from "./SetupPage";
-import { describeLimit, describeRules } from "./setupWords";
+import { describeLimit } from "./setupWords";
 
 export function QuickStartScreen({ copied }: SetupScreenProps) {
   const setup = useSetup("quickStart", copied);

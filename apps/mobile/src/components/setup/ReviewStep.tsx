@@ -1,10 +1,10 @@
 import { estimateSession, formatLabel } from "@pickleball/shared";
 
-import { countOf } from "@/components/home/sessionWords";
+import { countOf, describeRules } from "@/components/live/wording";
 import { Button, Field, ListRow, Note, RowGroup } from "@/components/ui";
 import type { Setup } from "@/hooks/setup/useSetup";
 
-import { describeGamesEach, describeLimit, describeMinutes, describeRules } from "./setupWords";
+import { describeGamesEach, describeLimit, describeMinutes } from "./setupWords";
 
 export function ReviewStep({
   setup: { form, configure, saving },

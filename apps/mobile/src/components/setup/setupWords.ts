@@ -1,14 +1,11 @@
-import type { GameRules, SessionEstimate, SessionSettings } from "@pickleball/shared";
+import type { SessionEstimate, SessionSettings } from "@pickleball/shared";
 
-import { countOf } from "@/components/home/sessionWords";
+import { countOf } from "@/components/live/wording";
 
 export function describeMinutes(minutes: number) {
   const hours = Math.floor(minutes / 60);
   return [hours && `${hours} h`, minutes % 60 && `${minutes % 60} min`].filter(Boolean).join(" ");
 }
-
-export const describeRules = ({ target, winBy, rally }: GameRules) =>
-  `To ${target}, win by ${winBy}, ${rally ? "rally" : "side-out"} scoring`;
 
 export function describeLimit({ format, roundLimit, timeLimitMin }: SessionSettings) {
   const limits = [roundLimit && countOf(roundLimit, "round"), timeLimitMin && describeMinutes(timeLimitMin)];

@@ -25,6 +25,9 @@ const BY_POINTS: Column[] = [
   { ...points, strong: true }
 ];
 
+export const listStandingFigures = (explanation: string) =>
+  explanation === RANKING_EXPLANATIONS.points ? BY_POINTS : BY_WINS;
+
 interface Props {
   rows: readonly StandingRow[];
   /** The sentence on how the rows are ordered, such as explainRanking(format). */
@@ -36,7 +39,7 @@ interface Props {
 
 export function StandingsTable({ rows, explanation, title = "Standings", ownId }: Props) {
   const [asked, setAsked] = useState<{ rowId?: string } | null>(null);
-  const figures = explanation === RANKING_EXPLANATIONS.points ? BY_POINTS : BY_WINS;
+  const figures = listStandingFigures(explanation);
   const row = rows.find((it) => it.id === asked?.rowId);
   if (rows.length === 0) {
     return <Empty icon="bar-chart-2" title="No standings yet" hint="They appear once there are players." />;

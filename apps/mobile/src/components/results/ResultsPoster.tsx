@@ -1,0 +1,82 @@
+import { explainRanking, indexSessionNames, rankSession, type Session } from "@pickleball/shared";
+import { useRef } from "react";
+import { View } from "react-native";
+
+import { FigureTable } from "@/components/standings/FigureTable";
+import { listStandingFigures } from "@/components/standings/StandingsTable";
+import { Column, Row, Text } from "@/components/ui";
+import { usePalette } from "@/theme";
+
+import { ResultsHead } from "./ResultsHead";
+import { RoundResults } from "./RoundResults";
+
+const COLUMN_WIDTH = 380;
+const GAP = 20;
+const MOST_COLUMNS = 5;
+const GAMES_IN_A_SHORT_SHEET = 8;
+
+function deal<Item>(items: readonly Item[], hands: number) {
+  const size = Math.ceil(items.length / hands);
+  return Array.from({ length: Math.ceil(items.length / size) }, (_, hand) =>
+    items.slice(hand * size, (hand + 1) * size)
+  );
+}
+
+/** The whole sheet, laid out off the screen to be photographed. A long night gets wider, not only taller. */
+export function ResultsPoster({ session, onReady }: { session: Session; onReady(view: View): void }) {
+  const palette = usePalette();
+  const view = useRef<View>(null);
+  const isTaken = useRef(false);
+  const rows = rankSession(session);
+  const nameOf = indexSessionNames(session);
+  const explanation = explainRanking(session.format, session.teamSchedule);
+  const games = session.rounds.flatMap((round) => round.games).length;
+  const wanted = Math.min(MOST_COLUMNS, Math.ceil(Math.sqrt(games / GAMES_IN_A_SHORT_SHEET)));
+  const roundColumns = deal(session.rounds, wanted);
+  const width = roundColumns.length * (COLUMN_WIDTH + GAP) + GAP;
+
+  function photographOnce() {
+    if (isTaken.current) return;
+    isTaken.current = true;
+    requestAnimationFrame(() => view.current && onReady(view.current));
+  }
+
+  return (
+    <View aria-hidden style={{ position: "absolute", top: 0, left: -2 * width, width }}>
+      <View
+        ref={view}
+        testID="poster"
+        collapsable={false}
+        onLayout={photographOnce}
+        style={{
+          gap: GAP,
+          padding: GAP,
+          borderTopWidth: 8,
+          borderColor: palette.accent,
+          backgroundColor: palette.background
+        }}
+      >
+        <ResultsHead session={session} rows={rows} />
+        <Row gap={GAP} style={{ alignItems: "flex-start" }}>
+          {deal(rows, rows.length > 8 ? roundColumns.length : 1).map((part, index) => (
+            <Column key={index} grow>
+              <FigureTable label="Standings" items={part} figures={listStandingFigures(explanation)} />
+            </Column>
+          ))}
+        </Row>
+        <Row gap={GAP} style={{ alignItems: "flex-start" }}>
+          {roundColumns.map((rounds, index) => (
+            <Column key={index} grow>
+              {rounds.map((round) => (
+                <RoundResults key={round.id} round={round} nameOf={nameOf} />
+              ))}
+            </Column>
+          ))}
+        </Row>
+        <Text variant="small" tone="muted">
+          {explanation}
+        </Text>
+      </View>
+    </View>
+  );
+}
