@@ -1,6 +1,7 @@
 import { currentRound, roundHasScores } from "@pickleball/shared";
 import { router } from "expo-router";
 
+import { SpectatorLinkSheet } from "@/components/spectator/SpectatorLinkSheet";
 import { ListRow, RowGroup, Sheet } from "@/components/ui";
 
 import { useLive } from "./LiveContext";
@@ -51,6 +52,11 @@ export function HostMenu() {
             onPress={() => open(<SettingsSheet />)}
           />
         )}
+        <ListRow
+          icon="cast"
+          title="Spectator link"
+          onPress={() => open(<SpectatorLinkSheet sessionId={session.id} onClose={close} />)}
+        />
         {session.status !== "draft" && (
           <ListRow icon="file-text" title="Score sheet" onPress={goTo("results")} />
         )}
