@@ -19,7 +19,7 @@ export function SidePanel({ names, points, serve, onWin }: Props) {
       aria-label={onWin && `${names} won the rally`}
       onPress={onWin}
       onLayout={({ nativeEvent: { layout } }) =>
-        setSize(Math.max(40, Math.min(layout.height - 84, layout.width * 0.6)))
+        setSize(Math.max(40, Math.min((layout.height - 80) / 1.1, layout.width * 0.6)))
       }
       style={{ flex: 1, gap: 0, padding: 8, justifyContent: "center", overflow: "hidden" }}
     >
