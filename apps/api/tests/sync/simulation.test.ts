@@ -1,14 +1,16 @@
 import { test } from "node:test";
 
 import { createMemoryWorld } from "./memoryWorld.ts";
+import { startServerWorld } from "./serverWorld.ts";
 import { simulateNight } from "./simulation.ts";
 
-const SEED_COUNT = Number(process.env.SYNC_SEEDS ?? 30);
+const { SYNC_SEEDS, SYNC_FIRST_SEED = 0 } = process.env;
 
-test("on a bad network every phone ends up agreeing, and every final is applied or shown to someone", async (t) => {
+async function simulateNights(t, openWorld, usualCount) {
   const totals = { entries: 0, refused: 0, roundsAside: 0 };
-  for (let seed = 0; seed < SEED_COUNT; seed++) {
-    const { session, entered, refused } = await simulateNight(createMemoryWorld(), seed).catch((cause) => {
+  for (let night = 0; night < Number(SYNC_SEEDS ?? usualCount); night++) {
+    const seed = Number(SYNC_FIRST_SEED) + night;
+    const { session, entered, refused } = await simulateNight(openWorld(), seed).catch((cause) => {
       throw new Error(`Seed ${seed}: ${cause.message}`, { cause });
     });
     totals.entries += entered.length;
@@ -16,4 +18,13 @@ test("on a bad network every phone ends up agreeing, and every final is applied 
     totals.roundsAside += session.asideRounds.length;
   }
   t.diagnostic(JSON.stringify(totals));
+}
+
+test("on a bad network every phone ends up agreeing, and every final is applied or shown to someone", (t) =>
+  simulateNights(t, createMemoryWorld, 30));
+
+test("the same holds against the real server", async (t) => {
+  const world = await startServerWorld();
+  t.after(world.close);
+  await simulateNights(t, () => world, 6);
 });

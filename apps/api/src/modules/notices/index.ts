@@ -5,7 +5,6 @@ export const noticesFeature: Feature = {
   routes: noticeRoutes,
   personalData: {
     gather: async (deps, profileId) => ({ notices: await deps.stores.notices.list(profileId) }),
-    // The rows go with the profile.
-    erase: async () => {}
+    erase: (tx, profileId) => tx.stores.notices.remove(profileId)
   }
 };

@@ -17,8 +17,9 @@ export function createNoticeStore(db: Db) {
         .from(notices)
         .where(eq(recipient, profileId))
         .orderBy(notices.createdAt, notices.id),
-    async remove(profileId: string, ids: string[]) {
-      await db.delete(notices).where(and(eq(recipient, profileId), inArray(notices.id, ids)));
+    /** All of them, unless `ids` says which. */
+    async remove(profileId: string, ids?: string[]) {
+      await db.delete(notices).where(and(eq(recipient, profileId), ids && inArray(notices.id, ids)));
     },
     /** Everybody's, unless `profileIds` says whose. */
     async removeCourtCalls(sessionId: string, profileIds?: string[]) {

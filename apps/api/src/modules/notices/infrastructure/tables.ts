@@ -2,16 +2,14 @@ import type { Notice } from "@pickleball/shared";
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { instant } from "../../../database/columns.ts";
-import { profiles } from "../../accounts/infrastructure/tables.ts";
 
 /** Only those not yet seen. */
 export const notices = pgTable(
   "notices",
   {
     id: uuid().primaryKey(),
-    profileId: uuid()
-      .notNull()
-      .references(() => profiles.id, { onDelete: "cascade" }),
+    // No foreign key: its check would make a draw wait for a deletion that is waiting for the draw.
+    profileId: uuid().notNull(),
     kind: text().$type<Notice["kind"]>().notNull(),
     sessionId: uuid(),
     title: text().notNull(),

@@ -14,20 +14,14 @@ import {
 import type { Deps } from "../../../deps.ts";
 import { listEntries, type NewEntry } from "../domain/entries.ts";
 import { noSuchSession, readSession } from "./access.ts";
-import { openContext } from "./commandContext.ts";
+import { holdActor, type Actor } from "./holdActor.ts";
 import { addStep, saveSteps, type Saved } from "./saveSession.ts";
 
 const pause = () => letOthersRun();
 
 /** Runs commands in order on a session that `tx` has locked. One that is refused stops nothing after it. */
-export async function runLocked(
-  tx: Deps,
-  before: Session,
-  actorId: string,
-  commands: SessionCommand[],
-  queued = false
-) {
-  const context = { ...(await openContext(tx, actorId, commands.flatMap(profileIdsIn))), queued };
+export async function runLocked(tx: Deps, before: Session, actor: Actor, commands: SessionCommand[]) {
+  const context = { ...actor, now: tx.now().toISOString() };
   const sentIds = commands.map(({ id }) => id);
   const doneIds = await tx.stores.sessionLog.findAccepted(before.id, sentIds);
   const acceptedIds: string[] = [];
@@ -74,10 +68,11 @@ export async function runSessionCommand(
   const command = { ...intent, id, at, sessionId };
   const drawn = await drawAhead(deps, actorId, command);
   return deps.transaction(async (tx) => {
+    const actor = await holdActor(tx, actorId, profileIdsIn(command));
     const before = await tx.stores.sessions.lock(sessionId);
     if (!before) throw noSuchSession();
     const current = drawn?.version === before.version ? drawn.command : command;
-    const { refusals, ...saved } = await runLocked(tx, before, actorId, [current]);
+    const { refusals, ...saved } = await runLocked(tx, before, actor, [current]);
     const refusal = refusals.get(id);
     if (refusal) throw refusal;
     return saved;

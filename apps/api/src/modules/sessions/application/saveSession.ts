@@ -14,7 +14,7 @@ import {
 import type { Deps } from "../../../deps.ts";
 import { sendNotices } from "../../notices/application/notices.ts";
 import { findDueAt } from "../domain/dueAt.ts";
-import { hasSameMembers, listMembers } from "../domain/members.ts";
+import { compareMembers, listMembers } from "../domain/members.ts";
 
 export interface Saved {
   session: Session;
@@ -60,9 +60,9 @@ export async function saveSteps(tx: Deps, before: Session, { session, deltas }: 
     const view = toSpectatorView(session);
     tx.publish<SpectatorMessage>(spectatorTopic(token), { type: "spectator", token, view });
   }
-  const isSameCompany = hasSameMembers(before, session);
-  if (!isSameCompany) tx.recheck(sessionTopic(session.id));
-  if (!isSameCompany || describeListing(before) !== describeListing(session)) {
+  const { changed, removedIds } = compareMembers(before, session);
+  if (removedIds.length > 0) tx.recheck(sessionTopic(session.id));
+  if (changed.length + removedIds.length > 0 || describeListing(before) !== describeListing(session)) {
     announceListChange(tx, before, session);
   }
   await notifyMembers(tx, before, session);

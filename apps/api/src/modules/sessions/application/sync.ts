@@ -1,5 +1,6 @@
 import {
   outboxCommandSchema,
+  profileIdsIn,
   Refusal,
   type OutboxCommand,
   type SyncReply,
@@ -9,6 +10,7 @@ import {
 import type { Deps } from "../../../deps.ts";
 import { maySeeSession, noSuchSession } from "./access.ts";
 import { settleSession } from "./autoAdvance.ts";
+import { holdActor } from "./holdActor.ts";
 import { hostSession } from "./hostSession.ts";
 import { runLocked } from "./runCommands.ts";
 
@@ -26,6 +28,7 @@ function groupBySession(sent: SyncRequest["commands"], refusals: Refusals) {
 
 /** One transaction for a session's whole queue, so that auto-advance never comes between two commands. */
 async function runQueue(tx: Deps, viewerId: string, id: string, queue: OutboxCommand[], refusals: Refusals) {
+  const actor = await holdActor(tx, viewerId, queue.flatMap(profileIdsIn));
   for (const command of queue.filter((it) => it.type === "create")) {
     await hostSession(tx, viewerId, { ...command.session, id }).catch((error: unknown) => {
       if (!(error instanceof Refusal)) throw error;
@@ -38,7 +41,7 @@ async function runQueue(tx: Deps, viewerId: string, id: string, queue: OutboxCom
     for (const command of commands) refusals.set(command.id, noSuchSession());
     return undefined;
   }
-  const result = await runLocked(tx, before, viewerId, commands, true);
+  const result = await runLocked(tx, before, { ...actor, queued: true }, commands);
   for (const [commandId, refusal] of result.refusals) refusals.set(commandId, refusal);
   return result;
 }

@@ -8,7 +8,12 @@ export function listMembers({ hostId, coHostIds, players }: Session) {
   return members;
 }
 
-export function hasSameMembers(before: Session, after: Session) {
-  const [old, members] = [listMembers(before), listMembers(after)];
-  return old.size === members.size && [...members].every(([id, isHost]) => old.get(id) === isHost);
+export function compareMembers(before: Session | null, after: Session) {
+  const [old, members] = [before ? listMembers(before) : new Map<string, boolean>(), listMembers(after)];
+  return {
+    changed: [...members]
+      .filter(([profileId, isHost]) => old.get(profileId) !== isHost)
+      .map(([profileId, isHost]) => ({ profileId, isHost })),
+    removedIds: [...old.keys()].filter((profileId) => !members.has(profileId))
+  };
 }

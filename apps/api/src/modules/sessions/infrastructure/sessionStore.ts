@@ -2,6 +2,8 @@ import type { Session } from "@pickleball/shared";
 import { and, eq, inArray, lte } from "drizzle-orm";
 
 import type { Db } from "../../../database/types.ts";
+import { personColumns } from "../../accounts/infrastructure/profileStore.ts";
+import { profiles } from "../../accounts/infrastructure/tables.ts";
 import { readSessions } from "./readSessions.ts";
 import { recallState } from "./recentStates.ts";
 import { sessionGames, sessions } from "./tables.ts";
@@ -30,6 +32,11 @@ export function createSessionStore(db: Db) {
     lockMany,
     find: async (id: string) => (await findMany([id])).at(0),
     lock: async (id: string) => (await lockMany([id])).at(0),
+    /** Those that exist, which can't then be deleted until the transaction ends. */
+    holdPeople: async (ids: string[]) =>
+      ids.length > 0
+        ? db.select(personColumns).from(profiles).where(inArray(profiles.id, ids)).for("key share")
+        : [],
     insertDraft: (draft: Session) => insertDraft(db, draft),
     save: (before: Session, after: Session, dueAt: string | null) => writeChange(db, before, after, dueAt),
     async findIdByGame(gameId: string) {

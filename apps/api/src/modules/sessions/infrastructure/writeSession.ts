@@ -3,7 +3,7 @@ import { diffSessions, type Session, type SessionChange } from "@pickleball/shar
 import { and, eq, inArray, sql } from "drizzle-orm";
 
 import type { Db } from "../../../database/types.ts";
-import { hasSameMembers, listMembers } from "../domain/members.ts";
+import { compareMembers } from "../domain/members.ts";
 import { rememberState } from "./recentStates.ts";
 import { sessionGames, sessionMembers, sessionRounds, sessions } from "./tables.ts";
 
@@ -11,11 +11,20 @@ function toRow({ version, players, rounds, asideRounds: _aside, ...head }: Sessi
   return { version, stamp: randomUUID(), status: head.status, roundCount: rounds.length, head, players };
 }
 
-async function writeMembers(db: Db, session: Session) {
-  const owner = { sessionId: session.id, sessionCreatedAt: session.createdAt };
-  const rows = [...listMembers(session)].map(([profileId, isHost]) => ({ ...owner, profileId, isHost }));
-  await db.delete(sessionMembers).where(eq(sessionMembers.sessionId, session.id));
-  if (rows.length > 0) await db.insert(sessionMembers).values(rows);
+async function writeMembers(db: Db, before: Session | null, after: Session) {
+  const { changed, removedIds } = compareMembers(before, after);
+  const { sessionId, profileId } = sessionMembers;
+  if (removedIds.length > 0) {
+    await db.delete(sessionMembers).where(and(eq(sessionId, after.id), inArray(profileId, removedIds)));
+  }
+  if (changed.length > 0) {
+    await db
+      .insert(sessionMembers)
+      .values(
+        changed.map((member) => ({ ...member, sessionId: after.id, sessionCreatedAt: after.createdAt }))
+      )
+      .onConflictDoUpdate({ target: [sessionId, profileId], set: { isHost: sql`excluded.is_host` } });
+  }
 }
 
 async function writeRounds(db: Db, sessionId: string, { rounds, games, removedRoundIds }: SessionChange) {
@@ -51,7 +60,7 @@ async function writeRounds(db: Db, sessionId: string, { rounds, games, removedRo
 export async function insertDraft(db: Db, draft: Session) {
   const row = { id: draft.id, ...toRow(draft) };
   const added = await db.insert(sessions).values(row).onConflictDoNothing().returning({ id: sessions.id });
-  if (added.length > 0) await writeMembers(db, draft);
+  if (added.length > 0) await writeMembers(db, null, draft);
   return added.length > 0;
 }
 
@@ -70,7 +79,7 @@ export async function writeChange(db: Db, before: Session, after: Session, dueAt
     .where(eq(sessions.id, after.id))
     .returning({ token: sessions.spectatorToken });
   await writeRounds(db, after.id, change);
-  if (!hasSameMembers(before, after)) await writeMembers(db, after);
+  await writeMembers(db, before, after);
   rememberState(after, counts.stamp);
   return saved?.token ?? null;
 }
