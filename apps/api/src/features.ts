@@ -1,5 +1,6 @@
 import type { Feature } from "./feature.ts";
 import { accountsFeature } from "./modules/accounts/index.ts";
+import { chatFeature } from "./modules/chat/index.ts";
 import { eventsFeature } from "./modules/events/index.ts";
 import { noticesFeature } from "./modules/notices/index.ts";
 import { sessionsFeature } from "./modules/sessions/index.ts";
@@ -11,5 +12,6 @@ export const features: readonly Feature[] = [
   noticesFeature,
   venuesFeature,
   sessionsFeature,
-  eventsFeature
+  eventsFeature,
+  chatFeature
 ];

@@ -1,6 +1,9 @@
 import type { Db } from "./database/types.ts";
 import { createProfileStore } from "./modules/accounts/infrastructure/profileStore.ts";
 import { createSignInStore } from "./modules/accounts/infrastructure/signInStore.ts";
+import { createConversationStore } from "./modules/chat/infrastructure/conversationStore.ts";
+import { createMessageStore } from "./modules/chat/infrastructure/messageStore.ts";
+import { createSafetyStore } from "./modules/chat/infrastructure/safetyStore.ts";
 import { createEntryStore } from "./modules/events/infrastructure/entryStore.ts";
 import { createEventStore } from "./modules/events/infrastructure/eventStore.ts";
 import { createNoticeStore } from "./modules/notices/infrastructure/noticeStore.ts";
@@ -13,6 +16,9 @@ import { createVenueStore } from "./modules/venues/infrastructure/venueStore.ts"
 export function createStores(db: Db) {
   return {
     profiles: createProfileStore(db),
+    conversations: createConversationStore(db),
+    messages: createMessageStore(db),
+    safety: createSafetyStore(db),
     catalog: createCatalogStore(db),
     venues: createVenueStore(db),
     events: createEventStore(db),

@@ -1,4 +1,5 @@
 export * from "./accounts/index.ts";
+export * from "./chat/index.ts";
 export * from "./common/index.ts";
 export * from "./courtside/index.ts";
 export * from "./session/index.ts";

@@ -1,5 +1,1 @@
-import { Screen } from "@/components/ui";
-
-export default function MessagesPage() {
-  return <Screen place="tab" title="Messages" />;
-}
+export { ChatsScreen as default } from "@/components/chat/ChatsScreen";

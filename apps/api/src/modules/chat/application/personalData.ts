@@ -1,0 +1,38 @@
+import type { PersonalData } from "../../../feature.ts";
+import { listGroups } from "./groups.ts";
+import { dropMember, lockChat } from "./membership.ts";
+
+export const chatPersonalData: PersonalData = {
+  async listDuties(deps, profileId) {
+    const owned = (await listGroups(deps, profileId)).filter(({ ownerId }) => ownerId === profileId);
+    return owned.map(({ id, name, members }) => ({
+      id,
+      kind: "group",
+      title: name,
+      candidates: members.flatMap(({ id, displayName }) => (id === profileId ? [] : { id, displayName })),
+      withoutSuccessor: "The group is deleted"
+    }));
+  },
+
+  async gather({ stores }, profileId) {
+    const groups = await stores.conversations.listGroups(profileId);
+    return {
+      groups: groups.map(({ id, name, ownerId }) => ({ id, name, isOwner: ownerId === profileId })),
+      messages: await stores.messages.listSent(profileId),
+      blocked: (await stores.safety.listBlocked(profileId)).map(({ id, displayName }) => ({
+        id,
+        displayName
+      })),
+      reports: await stores.safety.listReportsBy(profileId)
+    };
+  },
+
+  // Blocks and reports go with the profile's row. Chats are locked in id order, so two deletions can't deadlock.
+  async erase(tx, profileId, chosen) {
+    for (const { id } of await tx.stores.conversations.listJoined(profileId)) {
+      const chat = await lockChat(tx, id);
+      if (chat) await dropMember(tx, chat, profileId, chosen[id]);
+    }
+    await tx.stores.messages.removeSent(profileId);
+  }
+};

@@ -1,0 +1,90 @@
+import { and, eq, getTableColumns, inArray, isNotNull, sql } from "drizzle-orm";
+
+import type { Db } from "../../../database/types.ts";
+import { personColumns } from "../../accounts/infrastructure/profileStore.ts";
+import { profiles } from "../../accounts/infrastructure/tables.ts";
+import { conversationMembers as members, conversations } from "./tables.ts";
+
+export type ConversationRow = typeof conversations.$inferSelect;
+
+export const isMembership = (conversationId: string, profileId: string) =>
+  and(eq(members.conversationId, conversationId), eq(members.profileId, profileId));
+
+export function createConversationStore(db: Db) {
+  const selectJoined = () =>
+    db
+      .select(getTableColumns(conversations))
+      .from(conversations)
+      .innerJoin(members, eq(members.conversationId, conversations.id));
+
+  return {
+    /** Whatever changes a conversation holds this lock, which puts its messages and members in one order. */
+    async lock(id: string): Promise<ConversationRow | undefined> {
+      const [row] = await db.select().from(conversations).where(eq(conversations.id, id)).for("update");
+      return row;
+    },
+    async findJoined(id: string, profileId: string): Promise<ConversationRow | undefined> {
+      const [row] = await selectJoined().where(isMembership(id, profileId));
+      return row;
+    },
+    listJoined: (profileId: string) =>
+      selectJoined().where(eq(members.profileId, profileId)).orderBy(conversations.id),
+    listGroups: (profileId: string) =>
+      selectJoined()
+        .where(and(eq(members.profileId, profileId), isNotNull(conversations.name)))
+        .orderBy(sql`lower(${conversations.name})`, conversations.id),
+    /** False when the id is taken. */
+    async addGroup(row: typeof conversations.$inferInsert) {
+      return (await db.insert(conversations).values(row).onConflictDoNothing().returning()).length > 0;
+    },
+    /** The id of the pair's chat, which is `fresh` if they had none. */
+    async ensurePair(fresh: { id: string; pair: string; activeAt: string }) {
+      const [row] = await db
+        .insert(conversations)
+        .values(fresh)
+        .onConflictDoUpdate({ target: conversations.pair, set: { pair: fresh.pair } })
+        .returning();
+      return row?.id ?? fresh.id;
+    },
+    async change(id: string, change: Partial<ConversationRow>) {
+      await db.update(conversations).set(change).where(eq(conversations.id, id));
+    },
+    async remove(id: string) {
+      await db.delete(conversations).where(eq(conversations.id, id));
+    },
+    /** Longest-standing first. */
+    listMembers: (ids: string[]) =>
+      db
+        .select({ conversationId: members.conversationId, person: personColumns })
+        .from(members)
+        .innerJoin(profiles, eq(profiles.id, members.profileId))
+        .where(inArray(members.conversationId, ids))
+        .orderBy(members.arrival),
+    async listMemberIds(id: string) {
+      const rows = await db
+        .select({ id: members.profileId })
+        .from(members)
+        .where(eq(members.conversationId, id))
+        .orderBy(members.arrival);
+      return rows.map((row) => row.id);
+    },
+    async addMembers(conversationId: string, profileIds: string[], joinedSeq: number) {
+      const rows = profileIds.map((profileId) => ({
+        conversationId,
+        profileId,
+        joinedSeq,
+        readSeq: joinedSeq
+      }));
+      if (rows.length > 0) await db.insert(members).values(rows).onConflictDoNothing();
+    },
+    async removeMember(conversationId: string, profileId: string) {
+      await db.delete(members).where(isMembership(conversationId, profileId));
+    },
+    async markRead(conversationId: string, profileId: string, seq: number) {
+      await db
+        .update(members)
+        .set({ readSeq: sql`greatest(${members.readSeq}, ${seq})` })
+        .where(isMembership(conversationId, profileId));
+    }
+  };
+}
