@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from "expo-router/testing-library";
 import * as SecureStore from "expo-secure-store";
 
 import { chooseServerUrl } from "@/platform/chooseServerUrl";
-import { setCrashReportUser } from "@/platform/crashReports";
+import { reportCrash, setCrashReportUser } from "@/platform/crashReports";
 import { personStorage } from "@/platform/personStorage";
 
 import { ANN, openApp, refuse, see, tap } from "./support/openApp";
@@ -61,6 +61,13 @@ test("with no signal a person can sign out of this device, but not everywhere", 
   confirm();
   await screen.findByLabelText("Email");
   await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual([]));
+});
+
+test("a screen that throws is reported, and offers another try", async () => {
+  await openApp({ path: "/passkeys", routes: { "GET /me/passkeys": { items: null } } });
+  await see("Something went wrong");
+  expect(screen.getByRole("button", { name: "Try again" })).toBeTruthy();
+  expect(reportCrash).toHaveBeenCalledWith(expect.any(TypeError));
 });
 
 test("a plan is active once it is taken", async () => {

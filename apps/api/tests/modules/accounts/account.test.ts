@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 import { SOCKET_SIGNED_OUT } from "@pickleball/shared";
 import sharp from "sharp";
@@ -33,7 +34,9 @@ test("a photo is redrawn without its location, and its old address dies with it"
   assert.ok((await sharp(original).metadata()).exif);
   const upload = () => ok(bo.put("/me/photo", { base64: original.toString("base64") }));
   const { photoUrl } = await upload();
-  const { width, height, exif } = await sharp(await (await fetch(server.url + photoUrl)).arrayBuffer()).metadata();
+  const { width, height, exif } = await sharp(
+    await (await fetch(server.url + photoUrl)).arrayBuffer()
+  ).metadata();
   assert.deepEqual([width, height, exif], [320, 320, undefined]);
 
   const replaced = await upload();
@@ -66,4 +69,29 @@ test("the answer is the same for an address with an account and one without, who
   server.skipMinutes(11);
   await server.deps.stores.signIns.purgeExpired(server.deps.now().toISOString());
   assert.equal(await server.db.$count(signInCodes), 0);
+});
+
+test("a passkey is its owner's alone, and an answer that isn't signed gets no token", async () => {
+  const [owner, stranger] = [await server.signUp("Flo"), await server.signUp("Gus")];
+  const id = randomUUID();
+  const key = { credentialId: "AAAA", publicKey: Buffer.from("key"), counter: 0, name: "Phone" };
+  await server.deps.stores.signIns.passkeys.add({
+    id,
+    profileId: owner.id,
+    createdAt: new Date().toISOString(),
+    ...key
+  });
+  assert.deepEqual((await ok(stranger.get("/me/passkeys"))).items, []);
+  assert.equal(await statusOf(stranger.delete(`/me/passkeys/${id}`)), 404);
+
+  const response = {
+    clientDataJSON: "e30",
+    authenticatorData: "AA",
+    signature: "AA",
+    attestationObject: "AA"
+  };
+  const unsigned = { id: "AAAA", rawId: "AAAA", type: "public-key", response };
+  assert.equal(await statusOf(server.nobody.post("/auth/passkey", unsigned)), 401);
+  assert.equal(await statusOf(stranger.post("/me/passkeys", unsigned)), 422);
+  await ok(owner.delete(`/me/passkeys/${id}`));
 });

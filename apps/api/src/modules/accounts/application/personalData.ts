@@ -5,6 +5,9 @@ import type { PersonalData } from "../../../feature.ts";
 import { listPasskeys } from "./passkeys.ts";
 import { readProfile } from "./profile.ts";
 
+const DEADLOCK = "40P01";
+const MAX_TRIES = 4;
+
 const listHolders = (deps: Deps) => deps.features.flatMap((feature) => feature.personalData ?? []);
 
 export const accountPersonalData: PersonalData = {
@@ -34,11 +37,23 @@ export async function gatherAllData(deps: Deps, profileId: string): Promise<Reco
 }
 
 /** All or nothing. Features let go in the reverse of the order in which they build on each other. */
-export function deleteAccount(deps: Deps, profileId: string, successors: Record<string, string>) {
+function eraseEverywhere(deps: Deps, profileId: string, successors: Record<string, string>) {
   return deps.transaction(async (tx) => {
     await tx.stores.profiles.lock(profileId);
     tx.publish(personTopic(profileId), { type: ACCOUNT_DELETED });
     tx.recheck(personTopic(profileId));
     for (const holder of listHolders(tx).reverse()) await holder.erase(tx, profileId, successors);
   });
+}
+
+/** Deletion locks the person before their sessions, and a score the other way round, so it may have to start again. */
+export async function deleteAccount(deps: Deps, profileId: string, successors: Record<string, string>) {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await eraseEverywhere(deps, profileId, successors);
+    } catch (error) {
+      if (tries === MAX_TRIES || (error as { cause?: { code?: string } }).cause?.code !== DEADLOCK)
+        throw error;
+    }
+  }
 }
