@@ -113,6 +113,37 @@ CREATE TABLE "events" (
 	CONSTRAINT "events_code_unique" UNIQUE("code")
 );
 --> statement-breakpoint
+CREATE TABLE "league_people" (
+	"league_id" uuid NOT NULL,
+	"profile_id" uuid NOT NULL,
+	"arrival" bigint GENERATED ALWAYS AS IDENTITY (sequence name "league_people_arrival_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	CONSTRAINT "league_people_league_id_profile_id_pk" PRIMARY KEY("league_id","profile_id")
+);
+--> statement-breakpoint
+CREATE TABLE "league_weeks" (
+	"league_id" uuid NOT NULL,
+	"week" integer NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"planned_at" timestamp (3) with time zone NOT NULL,
+	"session_id" uuid,
+	"is_cancelled" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "league_weeks_league_id_week_pk" PRIMARY KEY("league_id","week")
+);
+--> statement-breakpoint
+CREATE TABLE "leagues" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"season" text NOT NULL,
+	"weekday" integer NOT NULL,
+	"time_zone" text NOT NULL,
+	"courts" integer NOT NULL,
+	"target" integer NOT NULL,
+	"win_by" integer NOT NULL,
+	"rally" boolean NOT NULL,
+	"admin_ids" jsonb NOT NULL,
+	"teams" jsonb NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notices" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"profile_id" uuid NOT NULL,
@@ -178,6 +209,14 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_spectatorToken_unique" UNIQUE("spectator_token")
 );
 --> statement-breakpoint
+CREATE TABLE "tournaments" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"starts_at" timestamp (3) with time zone NOT NULL,
+	"slot_min" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "venue_catalog" (
 	"id" integer PRIMARY KEY NOT NULL,
 	"revision" integer NOT NULL,
@@ -224,6 +263,10 @@ ALTER TABLE "event_entries" ADD CONSTRAINT "event_entries_event_id_events_id_fk"
 ALTER TABLE "event_entries" ADD CONSTRAINT "event_entries_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "league_people" ADD CONSTRAINT "league_people_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "league_people" ADD CONSTRAINT "league_people_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "league_weeks" ADD CONSTRAINT "league_weeks_league_id_leagues_id_fk" FOREIGN KEY ("league_id") REFERENCES "public"."leagues"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "league_weeks" ADD CONSTRAINT "league_weeks_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_entries" ADD CONSTRAINT "score_entries_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "score_entries" ADD CONSTRAINT "score_entries_entered_by_profiles_id_fk" FOREIGN KEY ("entered_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_commands" ADD CONSTRAINT "session_commands_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -231,6 +274,7 @@ ALTER TABLE "session_games" ADD CONSTRAINT "session_games_session_id_sessions_id
 ALTER TABLE "session_members" ADD CONSTRAINT "session_members_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_members" ADD CONSTRAINT "session_members_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "session_rounds" ADD CONSTRAINT "session_rounds_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tournaments" ADD CONSTRAINT "tournaments_id_sessions_id_fk" FOREIGN KEY ("id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "venue_memberships" ADD CONSTRAINT "venue_memberships_profile_id_profiles_id_fk" FOREIGN KEY ("profile_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "venue_memberships" ADD CONSTRAINT "venue_memberships_venue_id_venues_id_fk" FOREIGN KEY ("venue_id") REFERENCES "public"."venues"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "venues" ADD CONSTRAINT "venues_added_by_profiles_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -244,6 +288,8 @@ CREATE INDEX "reports_subject_id_index" ON "reports" USING btree ("subject_id");
 CREATE INDEX "event_entries_profile_id_index" ON "event_entries" USING btree ("profile_id");--> statement-breakpoint
 CREATE INDEX "events_session_id_index" ON "events" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "events_venue_id_starts_at_index" ON "events" USING btree ("venue_id","starts_at");--> statement-breakpoint
+CREATE INDEX "league_people_profile_id_index" ON "league_people" USING btree ("profile_id");--> statement-breakpoint
+CREATE INDEX "league_weeks_session_id_index" ON "league_weeks" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "notices_profile_id_created_at_index" ON "notices" USING btree ("profile_id","created_at");--> statement-breakpoint
 CREATE INDEX "notices_session_id_index" ON "notices" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "score_entries_session_id_game_id_index" ON "score_entries" USING btree ("session_id","game_id");--> statement-breakpoint

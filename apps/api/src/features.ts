@@ -2,8 +2,10 @@ import type { Feature } from "./feature.ts";
 import { accountsFeature } from "./modules/accounts/index.ts";
 import { chatFeature } from "./modules/chat/index.ts";
 import { eventsFeature } from "./modules/events/index.ts";
+import { leaguesFeature } from "./modules/leagues/index.ts";
 import { noticesFeature } from "./modules/notices/index.ts";
 import { sessionsFeature } from "./modules/sessions/index.ts";
+import { tournamentsFeature } from "./modules/tournaments/index.ts";
 import { venuesFeature } from "./modules/venues/index.ts";
 
 /** A feature comes after those that it builds on. Deletion runs through the list backwards. */
@@ -13,5 +15,7 @@ export const features: readonly Feature[] = [
   venuesFeature,
   sessionsFeature,
   eventsFeature,
-  chatFeature
+  chatFeature,
+  leaguesFeature,
+  tournamentsFeature
 ];

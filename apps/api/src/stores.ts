@@ -6,10 +6,12 @@ import { createMessageStore } from "./modules/chat/infrastructure/messageStore.t
 import { createSafetyStore } from "./modules/chat/infrastructure/safetyStore.ts";
 import { createEntryStore } from "./modules/events/infrastructure/entryStore.ts";
 import { createEventStore } from "./modules/events/infrastructure/eventStore.ts";
+import { createLeagueStore } from "./modules/leagues/infrastructure/leagueStore.ts";
 import { createNoticeStore } from "./modules/notices/infrastructure/noticeStore.ts";
 import { createSessionListStore } from "./modules/sessions/infrastructure/sessionListStore.ts";
 import { createSessionLogStore } from "./modules/sessions/infrastructure/sessionLogStore.ts";
 import { createSessionStore } from "./modules/sessions/infrastructure/sessionStore.ts";
+import { createTournamentStore } from "./modules/tournaments/infrastructure/tournamentStore.ts";
 import { createCatalogStore } from "./modules/venues/infrastructure/catalogStore.ts";
 import { createVenueStore } from "./modules/venues/infrastructure/venueStore.ts";
 
@@ -19,6 +21,8 @@ export function createStores(db: Db) {
     conversations: createConversationStore(db),
     messages: createMessageStore(db),
     safety: createSafetyStore(db),
+    leagues: createLeagueStore(db),
+    tournaments: createTournamentStore(db),
     catalog: createCatalogStore(db),
     venues: createVenueStore(db),
     events: createEventStore(db),

@@ -1,7 +1,14 @@
+import { v4 as randomId } from "uuid";
 import * as z from "zod";
 
 import { idSchema } from "../common/index.ts";
-import { idOrNewSchema, MAX_SESSION_PLAYERS, playerNameSchema, teamNameSchema } from "../session/index.ts";
+import {
+  idOrNewSchema,
+  MAX_SESSION_PLAYERS,
+  playerNameSchema,
+  teamNameSchema,
+  type NewPlayer
+} from "../session/index.ts";
 
 export const MAX_TEAM_MEMBERS = 12;
 
@@ -12,7 +19,6 @@ const teamMemberSchema = z.object({
   /** The server replaces it with the account's name, if there is one. */
   name: playerNameSchema
 });
-export type TeamMember = z.infer<typeof teamMemberSchema>;
 
 export const rosterSchema = z.object({
   id: idOrNewSchema,
@@ -40,4 +46,18 @@ export function findRosterClash(teams: Roster[]): string | null {
   const twice = findRepeat(members, (member) => member.profileId);
   if (twice) return `${twice.name} can be in only one team`;
   return findRepeat([...teams, ...members], (it) => it.id) ? "Each team and player needs its own id" : null;
+}
+
+/**
+ * The part of a new session that has these teams play each other. A team with no roster plays under its name.
+ * Players get fresh ids, so that a deleted account cannot be followed from one week to the next.
+ */
+export function toTeamSession(teams: Roster[]) {
+  const players = teams.flatMap(({ id: teamId, name, members }): NewPlayer[] =>
+    members.length === 0
+      ? [{ id: randomId(), guestName: name, teamId }]
+      : members.map(({ profileId, name }) => ({ id: randomId(), profileId, guestName: name, teamId }))
+  );
+  const settings = { format: "team_rally", teamSchedule: "round_robin", autoAdvance: true } as const;
+  return { ...settings, players, teams: teams.map(({ id, name }) => ({ id, name })) };
 }

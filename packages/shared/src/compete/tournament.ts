@@ -1,7 +1,13 @@
 import * as z from "zod";
 
 import { idSchema, instantSchema, typedText } from "../common/index.ts";
-import { idOrNewSchema, MAX_SESSION_TEAMS, sessionSettingsSchema, teamNameSchema } from "../session/index.ts";
+import {
+  idOrNewSchema,
+  MAX_SESSION_TEAMS,
+  sessionSettingsSchema,
+  teamNameSchema,
+  type GameRules
+} from "../session/index.ts";
 import { rosterSchema } from "./team.ts";
 
 export const MIN_TOURNAMENT_TEAMS = 4;
@@ -30,10 +36,12 @@ export const tournamentPlanSchema = z.object({
 });
 export type TournamentPlan = z.infer<typeof tournamentPlanSchema>;
 
+export const DEFAULT_COMPETITION_RULES: GameRules = { target: 11, winBy: 2, rally: true };
+
 export const competitionRulesShape = {
-  target: sessionSettingsSchema.shape.target.default(11),
-  winBy: sessionSettingsSchema.shape.winBy.default(2),
-  rally: z.boolean().default(true)
+  target: sessionSettingsSchema.shape.target.default(DEFAULT_COMPETITION_RULES.target),
+  winBy: sessionSettingsSchema.shape.winBy.default(DEFAULT_COMPETITION_RULES.winBy),
+  rally: z.boolean().default(DEFAULT_COMPETITION_RULES.rally)
 };
 
 export const newTournamentSchema = tournamentPlanSchema.extend({

@@ -1,5 +1,1 @@
-import { Screen } from "@/components/ui";
-
-export default function LeaguesPage() {
-  return <Screen place="tab" title="Leagues" />;
-}
+export { CompeteScreen as default } from "@/components/compete/CompeteScreen";

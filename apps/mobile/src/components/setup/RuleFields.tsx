@@ -1,15 +1,10 @@
-import { GAME_TARGETS, MAX_ROUNDS, MAX_TIME_LIMIT_MIN, type SessionSettings } from "@pickleball/shared";
+import { MAX_ROUNDS, MAX_TIME_LIMIT_MIN, type SessionSettings } from "@pickleball/shared";
 
-import { Column, Note, Segments, Stepper, Toggle } from "@/components/ui";
+import { Column, Segments, Stepper, Toggle } from "@/components/ui";
 
+import { GameRuleFields } from "./GameRuleFields";
 import { describeMinutes } from "./setupWords";
 
-const TARGETS = GAME_TARGETS.map((value) => ({ value, label: String(value) }));
-const MARGINS = ([1, 2] as const).map((value) => ({ value, label: `Win by ${value}` }));
-const SCORING = [
-  { value: false, label: "Side-out" },
-  { value: true, label: "Rally" }
-];
 const LIMITS = {
   "No limit": { roundLimit: null, timeLimitMin: null },
   Rounds: { roundLimit: 6, timeLimitMin: null },
@@ -61,31 +56,8 @@ export function RuleFields({ settings, onChange }: Props) {
   const isTeamRally = settings.format === "team_rally" && settings.teamSchedule === "four_teams";
   return (
     <Column>
-      <Segments
-        label="Games to"
-        options={TARGETS}
-        value={settings.target}
-        onChange={(target) => onChange({ target })}
-      />
-      <Segments
-        label="Margin"
-        options={MARGINS}
-        value={settings.winBy}
-        onChange={(winBy) => onChange({ winBy })}
-      />
-      {isTeamRally ? (
-        <Note text="A team rally is six games with rally scoring." />
-      ) : (
-        <>
-          <Segments
-            label="Scoring"
-            options={SCORING}
-            value={settings.rally}
-            onChange={(rally) => onChange({ rally })}
-          />
-          <LimitFields settings={settings} onChange={onChange} />
-        </>
-      )}
+      <GameRuleFields rules={settings} isTeamRally={isTeamRally} onChange={onChange} />
+      {!isTeamRally && <LimitFields settings={settings} onChange={onChange} />}
       <Toggle
         label="Auto-advance"
         detail="Draw the next round when the last score is in"

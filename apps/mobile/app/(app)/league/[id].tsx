@@ -1,0 +1,1 @@
+export { LeagueScreen as default } from "@/components/compete/league/LeagueScreen";

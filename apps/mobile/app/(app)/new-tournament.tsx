@@ -1,0 +1,1 @@
+export { TournamentWizard as default } from "@/components/compete/tournament/TournamentWizard";

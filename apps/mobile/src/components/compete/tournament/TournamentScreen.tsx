@@ -1,0 +1,97 @@
+import {
+  explainRanking,
+  isKnockout,
+  rankSession,
+  scheduleTournament,
+  TOURNAMENT_KINDS,
+  type Session,
+  type Tournament
+} from "@pickleball/shared";
+import { router, useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+
+import { useTournamentQuery } from "@/api/competeApi";
+import { NO_CONNECTION } from "@/api/failure";
+import { StandingsTable } from "@/components/standings/StandingsTable";
+import { Button, Failed, Loading, Note, Screen, TabStrip } from "@/components/ui";
+import { useSession } from "@/hooks/session/useSession";
+import { useSessionCommands } from "@/hooks/session/useSessionCommands";
+
+import { showDayAndClock } from "../times";
+import { Bracket } from "./Bracket";
+import { ScheduleList } from "./ScheduleList";
+
+interface Props {
+  tournament: Tournament;
+  session: Session;
+  isHost: boolean;
+}
+
+function TournamentView({ tournament, session, isHost }: Props) {
+  const { name, kind, startsAt } = tournament;
+  const { id, status, teams, courts, rounds } = session;
+  const tabs = [...(isKnockout(session) ? ["Bracket"] : []), "Schedule", "Standings"];
+  const [tab, setTab] = useState(tabs[0] ?? "");
+  const { attempt } = useSessionCommands(id);
+  const rows = rankSession(session);
+  const leaders = rows.filter((row) => row.rank === 1).map((row) => row.name);
+  const isWon = status === "finished" && (leaders.length === 1 || !isKnockout(session));
+
+  async function openCourts() {
+    if (status !== "draft" || (await attempt({ type: "start" }))) router.push(`/session/${id}`);
+  }
+  const action = {
+    draft: isHost && "Start play",
+    live: "Live scores",
+    finished: "All games",
+    cancelled: null
+  }[status];
+
+  return (
+    <Screen
+      title={name}
+      subtitle={`${TOURNAMENT_KINDS[kind]} · ${showDayAndClock(startsAt)}`}
+      pinned={
+        <TabStrip
+          label="Tournament"
+          options={tabs.map((label) => ({ value: label, label }))}
+          value={tab}
+          onChange={setTab}
+        />
+      }
+      footer={action && <Button kind="primary" label={action} onPress={openCourts} />}
+    >
+      {isWon && (
+        <Note
+          tone="done"
+          text={`${leaders.length > 1 ? "Joint winners" : "Winner"}: ${leaders.join(", ")}`}
+        />
+      )}
+      {status === "cancelled" && <Note tone="danger" text="This tournament was cancelled." />}
+      {tab === "Bracket" && <Bracket session={session} />}
+      {tab === "Schedule" && (
+        <ScheduleList
+          schedule={scheduleTournament({ ...tournament, teams, courts }, rounds)}
+          teams={teams}
+          rounds={rounds}
+        />
+      )}
+      {tab === "Standings" && (
+        <StandingsTable rows={rows} explanation={explainRanking(session.format, session.teamSchedule)} />
+      )}
+    </Screen>
+  );
+}
+
+export function TournamentScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { data, error, refetch } = useTournamentQuery(id);
+  const { session, status, isHost, reload } = useSession(id);
+  if (data && session) return <TournamentView tournament={data} session={session} isHost={isHost} />;
+  const failure = error ?? (status === "offline" && NO_CONNECTION);
+  return (
+    <Screen title="Tournament">
+      {failure ? <Failed error={failure} onRetry={() => Promise.all([refetch(), reload()])} /> : <Loading />}
+    </Screen>
+  );
+}
