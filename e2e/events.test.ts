@@ -47,7 +47,7 @@ test("a host posts an event, a player joins by code and checks in, and the desk 
   await desk.tap("Add walk-in");
   await desk.see("2 checked in");
   await desk.tap("Ann", "switch");
-  await desk.tap("Mark Ann as a no-show");
+  await desk.tap("Mark as no-show: Ann");
   await phone.see("marked you as a no-show");
 });
 

@@ -50,6 +50,7 @@ const config: ExpoConfig = {
     ],
     ["expo-image-picker", { photosPermission: "To choose your profile photo." }],
     ...(hasFirebase ? ["@react-native-firebase/app", "@react-native-firebase/crashlytics"] : []),
+    ["expo-camera", { cameraPermission: "The camera scans an event's QR code." }],
     ["expo-secure-store", { faceIDPermission: false }]
   ],
   extra: { serverUrl: SERVER_URL, hasFirebase, hasMapsKey: Boolean(mapsKey) }

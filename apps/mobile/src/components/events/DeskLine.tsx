@@ -32,24 +32,22 @@ export function DeskLine({ row, session }: { row: DeskRow; session: Session }) {
   ];
   return (
     <Column gap={0}>
-      <Row>
-        <Column grow>
-          <Toggle
-            label={name}
-            detail={detail.filter(Boolean).join(" · ")}
-            value={isHere}
-            onChange={(on) => mark(on ? "checked_in" : "joined")}
-          />
-        </Column>
-        {state === "joined" && (
-          <Button
-            kind="quiet"
-            label="No-show"
-            aria-label={`Mark ${name} as a no-show`}
-            onPress={() => mark("no_show")}
-          />
-        )}
-      </Row>
+      <Toggle
+        label={name}
+        detail={detail.filter(Boolean).join(" · ")}
+        value={isHere}
+        onChange={(on) => mark(on ? "checked_in" : "joined")}
+      />
+      {state === "joined" && (
+        <Button
+          kind="quiet"
+          icon="user-x"
+          style={{ alignSelf: "flex-start", paddingHorizontal: 0 }}
+          label="Mark as no-show"
+          aria-label={`Mark as no-show: ${name}`}
+          onPress={() => mark("no_show")}
+        />
+      )}
       {picksTeam && (
         <Row wrap style={{ paddingBottom: 8 }}>
           {session.teams.map((team) => (

@@ -2,7 +2,17 @@ import { describeVenueTown, eventPath, formatLabel, type PostedEvent } from "@pi
 import * as Clipboard from "expo-clipboard";
 import { router } from "expo-router";
 
-import { Badge, Button, Card, ListRow, RowGroup, Text, toastDone, toastFailure } from "@/components/ui";
+import {
+  Badge,
+  Button,
+  Card,
+  Column,
+  ListRow,
+  RowGroup,
+  Text,
+  toastDone,
+  toastFailure
+} from "@/components/ui";
 import { QrCode } from "@/components/ui/QrCode";
 import { SERVER_URL } from "@/platform/serverUrl";
 
@@ -13,7 +23,8 @@ export function EventFacts({ event }: { event: PostedEvent }) {
   const link = SERVER_URL + eventPath(code);
   const copyLink = () => Clipboard.setStringAsync(link).then(() => toastDone("Link copied"), toastFailure);
   return (
-    <>
+    // A host opens this page to hold the QR up, so for them it comes first.
+    <Column gap={16} style={event.isHost && { flexDirection: "column-reverse" }}>
       <RowGroup>
         <ListRow icon="calendar" title={describeStart(event.startsAt)} />
         {venue && (
@@ -41,6 +52,6 @@ export function EventFacts({ event }: { event: PostedEvent }) {
         <QrCode value={link} label="QR code for this event" />
         <Button kind="quiet" icon="link" label="Copy link" onPress={copyLink} />
       </Card>
-    </>
+    </Column>
   );
 }

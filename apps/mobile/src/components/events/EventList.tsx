@@ -3,7 +3,7 @@ import { router, useFocusEffect } from "expo-router";
 import { useCallback, useRef, type ReactNode } from "react";
 
 import { useEventsInfiniteQuery, type EventFilter } from "@/api/eventsApi";
-import { explainFailure } from "@/api/failure";
+import { explainFailure, NO_CONNECTION } from "@/api/failure";
 import { Badge, Button, ListRow, Loading, Note, RowGroup } from "@/components/ui";
 import { showDistance } from "@/components/venues/distance";
 
@@ -40,7 +40,7 @@ export function EventList({ filter, empty }: { filter: EventFilter; empty: React
   if (!events) {
     return (
       <Note
-        text={explainFailure(error)}
+        text={error === NO_CONNECTION ? "Events show when you have a signal." : explainFailure(error)}
         action={<Button kind="quiet" label="Reload" onPress={() => refetch()} />}
       />
     );
