@@ -3,7 +3,7 @@ import * as z from "zod";
 import { idSchema, typedText } from "../common/index.ts";
 import { geoPointSchema } from "./geo.ts";
 
-export const VENUE_CREDIT = "Courts © OpenStreetMap contributors (ODbL). Towns from GeoNames (CC BY 4.0).";
+export const VENUE_CREDIT = "© OpenStreetMap contributors (ODbL), GeoNames (CC BY 4.0)";
 
 /** Two entries this close with one name are one venue, and a player who adds one this close is warned. */
 export const SAME_VENUE_KM = 0.5;

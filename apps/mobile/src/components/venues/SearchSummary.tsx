@@ -28,7 +28,9 @@ export function SearchSummary({ answer: { place, otherPlaces, unmatched, total }
         {`${unmatched ? `No “${unmatched}” there. ` : ""}${total} ${total === 1 ? "venue" : "venues"}${place ? "" : ", measured"} ${where}`}
       </Text>
       {!place && <Button kind="quiet" label="Clear" onPress={() => onSearch("")} />}
-      {otherPlaces.length > 0 && <Button kind="quiet" label="Not there?" onPress={() => setChoosing(true)} />}
+      {otherPlaces.length > 0 && (
+        <Button kind="quiet" label="Other places" onPress={() => setChoosing(true)} />
+      )}
       {isChoosing && (
         <Sheet title="Did you mean" onClose={() => setChoosing(false)}>
           <RowGroup>

@@ -1,17 +1,14 @@
 import type { StateOutline } from "@pickleball/shared";
 import { useMemo, useRef, useState } from "react";
-import { PanResponder, Pressable, View } from "react-native";
+import { PanResponder, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 
 import { useOutlinesQuery } from "@/api/venuesApi";
-import { Text } from "@/components/ui";
 import { usePalette } from "@/theme";
 
-import { labelMarker, type CanvasProps } from "./canvas";
-import { ORIGIN_SIZE, OriginDot, Pin, PIN_SIZE } from "./Pin";
-import { dragView, toNorthing, toPixel } from "./projection";
-
-const LABEL_WIDTH = 120;
+import type { CanvasProps } from "./canvas";
+import { MapOverlay } from "./MapOverlay";
+import { dragView, toNorthing } from "./projection";
 
 function toPath(outlines: StateOutline[]): string {
   const trace = (ring: number[]) =>
@@ -21,7 +18,7 @@ function toPath(outlines: StateOutline[]): string {
 
 /** State outlines and town names from our own server: a map that needs no key and no tiles. */
 export function OutlineCanvas(props: CanvasProps) {
-  const { size, map, origin, chosenId, onPressMarker } = props;
+  const { size } = props;
   const palette = usePalette();
   const { data: outlines } = useOutlinesQuery(undefined, { refetchOnMountOrArgChange: false });
   const path = useMemo(() => toPath(outlines ?? []), [outlines]);
@@ -43,7 +40,6 @@ export function OutlineCanvas(props: CanvasProps) {
   );
 
   const view = dragView(props.view, size, drag.dx, drag.dy);
-  const start = origin && toPixel(view, size, origin);
   const degrees = view.lngSpan / size.width;
   const west = (view.lng > 0 ? view.lng - 360 : view.lng) - view.lngSpan / 2;
   const viewBox = [
@@ -54,51 +50,11 @@ export function OutlineCanvas(props: CanvasProps) {
   ];
 
   return (
-    <View {...panHandlers} style={{ flex: 1, backgroundColor: palette.background }}>
+    <View {...panHandlers} style={{ flex: 1, backgroundColor: palette.border }}>
       <Svg {...size} viewBox={viewBox.join(" ")} aria-hidden>
         <Path d={path} fill={palette.card} stroke={palette.muted} strokeWidth={degrees * 0.6} />
       </Svg>
-      {map?.towns.map((town) => {
-        const { x, y } = toPixel(view, size, town);
-        return (
-          <Text
-            key={town.label}
-            variant="small"
-            tone="muted"
-            selectable={false}
-            style={{
-              position: "absolute",
-              left: x - LABEL_WIDTH / 2,
-              top: y - 8,
-              width: LABEL_WIDTH,
-              textAlign: "center"
-            }}
-          >
-            {town.label.split(",")[0]}
-          </Text>
-        );
-      })}
-      {start && (
-        <View
-          style={{ position: "absolute", left: start.x - ORIGIN_SIZE / 2, top: start.y - ORIGIN_SIZE / 2 }}
-        >
-          <OriginDot />
-        </View>
-      )}
-      {map?.markers.map((marker) => {
-        const { x, y } = toPixel(view, size, marker);
-        return (
-          <Pressable
-            key={marker.venue.id}
-            role="button"
-            aria-label={labelMarker(marker)}
-            onPress={() => onPressMarker(marker)}
-            style={{ position: "absolute", left: x - PIN_SIZE / 2, top: y - PIN_SIZE / 2 }}
-          >
-            <Pin count={marker.count} chosen={marker.venue.id === chosenId} />
-          </Pressable>
-        );
-      })}
+      <MapOverlay {...props} view={view} />
     </View>
   );
 }

@@ -3,11 +3,13 @@ import { View } from "react-native";
 import { Icon, Text } from "@/components/ui";
 import { usePalette } from "@/theme";
 
+import { pinDiameter } from "./placeLabels";
+
 export const PIN_SIZE = 44;
 
 export function Pin({ count, chosen }: { count: number; chosen: boolean }) {
   const palette = usePalette();
-  const size = count > 1 ? 24 + 4 * String(count).length : chosen ? 26 : 18;
+  const size = pinDiameter(count) + (chosen ? 4 : 0);
   return (
     <View style={{ width: PIN_SIZE, height: PIN_SIZE, alignItems: "center", justifyContent: "center" }}>
       <View

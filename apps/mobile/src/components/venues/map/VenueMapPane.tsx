@@ -43,6 +43,8 @@ export function VenueMapPane({ start, origin, params, onSearchArea }: Props) {
 
   return (
     <View
+      role="group"
+      aria-label="Map of venues"
       style={[styles.map, { borderColor: palette.border }]}
       onLayout={({ nativeEvent: { layout } }) =>
         layout.width > 0 && layout.height > 0 && setSize({ width: layout.width, height: layout.height })

@@ -1,0 +1,3 @@
+export { View as default, View as Marker } from "react-native";
+
+export const PROVIDER_GOOGLE = "google";
