@@ -1,6 +1,6 @@
 import { canScoreGame, isGameOver, type Game } from "@pickleball/shared";
 
-import { Badge, Card, IconButton, Row, Text, Touchable } from "@/components/ui";
+import { Badge, Card, Column, IconButton, Row, Text, Touchable } from "@/components/ui";
 
 import { GameSides } from "./GameSides";
 import { useLive } from "./LiveContext";
@@ -66,7 +66,11 @@ export function CourtCard({ game, compact }: { game: Game; compact?: boolean }) 
           Entered {describeEntry(live, game)}
         </Text>
       )}
-      {!compact && canScore && isOpen && session.courts === 1 && <ScoreboardButton game={game} />}
+      {!compact && canScore && isOpen && session.courts === 1 && (
+        <Column style={{ marginTop: 8 }}>
+          <ScoreboardButton game={game} />
+        </Column>
+      )}
     </Card>
   );
 }

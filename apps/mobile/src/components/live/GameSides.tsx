@@ -33,7 +33,7 @@ export function GameSides({ game, compact }: { game: Game; compact?: boolean }) 
           tone={!hasScore ? "muted" : isFinal && own > other ? "accentText" : tone}
           style={{ flexShrink: 0 }}
         >
-          {hasScore ? own : "–"}
+          {game.status === "void" ? "–" : own}
         </Text>
       </Row>
     );

@@ -1,7 +1,15 @@
-import { currentRound, findDrawObstacle, findReachedLimit, isGameOver, lineupIds } from "@pickleball/shared";
+import {
+  currentRound,
+  findDrawObstacle,
+  findReachedLimit,
+  isGameOver,
+  lineupIds,
+  type Session
+} from "@pickleball/shared";
 import { router } from "expo-router";
 
 import { Button, Note } from "@/components/ui";
+import { newId } from "@/platform/newId";
 
 import { useLive, type Live } from "./LiveContext";
 import { ScoreSheet } from "./ScoreSheet";
@@ -12,6 +20,14 @@ interface Action {
   note?: string | null;
   run(): unknown;
 }
+
+/** For a draft that was saved before it had teams. The host can then move players between them. */
+const dealTeams = ({ players }: Session) =>
+  [0, 1, 2, 3].map((index) => ({
+    id: newId(),
+    name: `Team ${index + 1}`,
+    memberIds: players.filter((_, place) => place % 4 === index).map((player) => player.id)
+  }));
 
 /** The one thing that this person most likely wants to do next. */
 export function findMainAction(live: Live, now: string): Action | null {
@@ -33,6 +49,9 @@ export function findMainAction(live: Live, now: string): Action | null {
   const limit = round && findReachedLimit(session, now);
   if (limit)
     return { label: "Finish session", note: limit, run: () => attempt({ type: "finish", byLimit: true }) };
+  if (session.format === "team_rally" && session.teams.length === 0) {
+    return { label: "Make four teams", run: () => attempt({ type: "setTeams", teams: dealTeams(session) }) };
+  }
   const obstacle = findDrawObstacle(session, now);
   if (obstacle) return { label: "Add players", note: obstacle, run: () => open(<AddPlayersSheet />) };
   return round

@@ -65,7 +65,9 @@ export function ScorePad({ rules, points, sideName, onChange }: Props) {
           icon="award"
           label="Won"
           chosen={isWinner}
-          onPress={() => settle(side, Math.min(points[side] || Infinity, points[other]))}
+          onPress={() =>
+            settle(side, points[other] < rules.target ? points[other] : Math.min(points.A, points.B))
+          }
         />
       </Card>
     );
@@ -73,6 +75,11 @@ export function ScorePad({ rules, points, sideName, onChange }: Props) {
 
   return (
     <>
+      {!winner && (
+        <Text variant="small" tone="muted">
+          Tap who won, then the other side's points.
+        </Text>
+      )}
       <Row role="radiogroup" aria-label="Who won?">
         {drawSide("A", "B")}
         {drawSide("B", "A")}

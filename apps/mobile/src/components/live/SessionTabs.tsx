@@ -1,7 +1,11 @@
 import { formatLabel, type Session } from "@pickleball/shared";
+import { router } from "expo-router";
 import { useState } from "react";
 
-import { IconButton, Note, Screen, TabStrip } from "@/components/ui";
+import { describeRound, titleOf } from "@/components/home/sessionWords";
+import { playAgainPath } from "@/components/setup/playAgainPath";
+import { describeMinutes } from "@/components/setup/setupWords";
+import { Button, IconButton, Note, Screen, TabStrip } from "@/components/ui";
 
 import { CourtsTab } from "./CourtsTab";
 import { DraftRoster } from "./DraftRoster";
@@ -25,7 +29,7 @@ const TABS: Record<Session["status"], Tab[]> = {
 };
 
 function describeProgress({ status, rounds, roundLimit }: Session) {
-  if (status === "live") return `Round ${rounds.length}${roundLimit ? ` of ${roundLimit}` : ""}`;
+  if (status === "live") return describeRound(rounds.length, roundLimit);
   return { draft: "Not started", finished: "Finished", cancelled: "Cancelled" }[status];
 }
 
@@ -41,12 +45,12 @@ export function SessionTabs() {
   const subtitle = [
     session.theme && formatLabel(session.format),
     describeProgress(session),
-    minutesLeft !== null && (minutesLeft > 0 ? `${minutesLeft} min left` : "Time is up")
+    minutesLeft !== null && (minutesLeft > 0 ? `${describeMinutes(minutesLeft)} left` : "Time is up")
   ];
 
   return (
     <Screen
-      title={session.theme ?? formatLabel(session.format)}
+      title={titleOf(session)}
       subtitle={subtitle.filter(Boolean).join(" · ")}
       actions={
         isHost &&
@@ -70,6 +74,9 @@ export function SessionTabs() {
       {session.status === "cancelled" && <Note text="This session was cancelled. Its games count nowhere." />}
       {Body && isHost && <HostAlerts />}
       {Body && <Body />}
+      {isHost && session.endedAt && (
+        <Button icon="rotate-cw" label="Play again" onPress={() => router.push(playAgainPath(session))} />
+      )}
     </Screen>
   );
 }

@@ -12,21 +12,36 @@ const LABELS: Record<CourtStyle, string> = {
   two_on_one: "Two against one"
 };
 
+interface Props {
+  count: number;
+  style: CourtStyle;
+  onChange(style: CourtStyle): void;
+}
+
 /** How three or four people share a single court. */
-export function CourtStyleChoice({ setup: { form, configure } }: { setup: Setup }) {
-  const count = form.players.length;
+export function CourtStyleSegments({ count, style, onChange }: Props) {
   const styles = listCourtStyles(count);
-  if (form.settings.format !== "single_court" || styles.length < 2) return null;
-  const style = findCourtStyle(form);
+  if (styles.length < 2) return null;
   const options = styles.map((value) => ({
     value,
     label: value === "rotate" && count === 3 ? "Singles in turn" : LABELS[value]
   }));
   return (
-    <Segments
+    <Segments<CourtStyle>
       label="How to play"
       options={options}
-      value={style}
+      value={styles.includes(style) ? style : "rotate"}
+      onChange={onChange}
+    />
+  );
+}
+
+export function CourtStyleChoice({ setup: { form, configure } }: { setup: Setup }) {
+  if (form.settings.format !== "single_court") return null;
+  return (
+    <CourtStyleSegments
+      count={form.players.length}
+      style={findCourtStyle(form)}
       onChange={(courtStyle) => configure({ courtStyle })}
     />
   );

@@ -16,15 +16,15 @@ interface Props<Item> {
   label: string;
   items: readonly Item[];
   figures: readonly Figure<Item>[];
+  isRanked?: boolean;
   ownId?: string | null;
   onPress?(item: Item): void;
 }
 
 /** Names beside narrow columns of figures. The name gives way, so no figure is ever off a small screen. */
 export function FigureTable<Item extends { id: string; name: string; rank?: number }>(props: Props<Item>) {
-  const { label, items, figures, ownId, onPress } = props;
+  const { label, items, figures, isRanked, ownId, onPress } = props;
   const palette = usePalette();
-  const isRanked = items[0]?.rank !== undefined;
   const line = { flexDirection: "row", alignItems: "center", gap: 4, paddingHorizontal: 12 } as const;
   const fitted = { maxFontSizeMultiplier: 1.2, numberOfLines: 1 };
   const Line = onPress ? Touchable : View;
@@ -71,7 +71,7 @@ export function FigureTable<Item extends { id: string; name: string; rank?: numb
               {item.rank}
             </Text>
           )}
-          <Text variant="strong" grow numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text variant="strong" grow numberOfLines={2} maxFontSizeMultiplier={1.4} style={{ minWidth: 0 }}>
             {item.name}
           </Text>
           {figures.map(({ heading, width, strong, read }) => (

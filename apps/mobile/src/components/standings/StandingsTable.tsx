@@ -53,6 +53,7 @@ export function StandingsTable({ rows, explanation, title = "Standings", ownId }
         label={title}
         items={rows}
         figures={figures}
+        isRanked={rows.some((it) => it.played > 0)}
         ownId={ownId}
         onPress={({ id }) => setAsked({ rowId: id })}
       />
