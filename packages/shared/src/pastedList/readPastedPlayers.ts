@@ -40,7 +40,7 @@ function findNumberedNames(cells: string[]) {
 
 const tidy = (cell: string) => (cell.length <= LONGEST_CELL ? cell.replace(ORNAMENTS, "") : cell);
 
-function readRow({ line, cells }: PastedRow, numbered: Set<string>, list: PastedList) {
+function readRow({ line, cells }: PastedRow, numbered: Set<string>, isOnePerson: boolean, list: PastedList) {
   const note = (text: string) => list.notes.push(`Line ${line}: ${text}`);
   let player: PastedPlayer | undefined;
 
@@ -53,9 +53,11 @@ function readRow({ line, cells }: PastedRow, numbered: Set<string>, list: Pasted
     player.skill = skill.data;
   }
 
-  for (const cell of cells.filter(Boolean)) {
+  for (const [column, cell] of cells.entries()) {
+    if (!cell) continue;
+    const isName = LETTER.test(cell) && !NOT_A_NAME.test(cell) && !(isOnePerson && column > 0);
     if (NUMBER.test(cell)) rate(cell);
-    else if (!LETTER.test(cell) || NOT_A_NAME.test(cell)) note(`left out "${cell.slice(0, 40)}"`);
+    else if (!isName) note(`left out "${cell.slice(0, 40)}"`);
     else {
       const { name, rating } = splitSkill(tidy(cell));
       const isSkill = rating !== undefined && (rating.includes(".") || !numbered.has(name));
@@ -82,7 +84,7 @@ export function readPastedPlayers(text: string): PastedList {
     ? rows
     : rows.map(({ line, cells }) => ({ line, cells: cells.flatMap((it) => it.split(/(?:^| )(?:and|&) /)) }));
   const numbered = findNumberedNames(people.flatMap((row) => row.cells.map(tidy)));
-  for (const row of people) readRow(row, numbered, list);
+  for (const row of people) readRow(row, numbered, hasHeader, list);
 
   const hasColumns =
     rows.length > 1 && rows.every((row) => row.cells.filter((it) => LETTER.test(it)).length > 1);

@@ -4,7 +4,8 @@ export interface PastedRow {
 }
 
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
-const DECIMAL_COMMA = /(?<![\d.,])(\d),(\d\d?)(?![\d.])/g;
+/** Where commas also part the cells, only one in "Ann 3,5" is a decimal point. */
+const DECIMAL_COMMA = /(\p{L}[ (:–-]+\d),(\d\d?)(?![\d.])/gu;
 const NUMBERING = /(^|\s)#?\d{1,3}(?:\)|[.:](?!\d)|\s?[-–](?=\s))/g;
 
 const COLUMN_NAMES = {
@@ -17,7 +18,10 @@ function splitCells(line: string) {
   const separator = ["\t", ";", "|"].find((mark) => line.includes(mark)) ?? ",";
   const cell = new RegExp(` *(?:"((?:[^"]|"")*)" *|([^${separator}]*))(?:[${separator}]|$)`, "gy");
   return [...line.replace(DECIMAL_COMMA, "$1.$2").matchAll(cell)].map((match) =>
-    (match[1]?.replace(/""/g, '"') ?? match[2] ?? "").replace(/\s+/g, " ").trim()
+    (match[1]?.replace(/""/g, '"') ?? match[2] ?? "")
+      .replace(/[\s\p{Cc}]+/gu, " ")
+      .trim()
+      .replace(/^(\d),(\d+)$/, "$1.$2")
   );
 }
 
@@ -33,7 +37,7 @@ function readHeader({ cells }: PastedRow) {
 /** Under a header, a row is one person, and only the name and skill columns count. */
 export function splitRows(text: string): { rows: PastedRow[]; skipped: PastedRow[]; hasHeader: boolean } {
   const rows = text
-    .normalize("NFC")
+    .normalize("NFKC")
     .replace(INVISIBLE, "")
     .split(/\r\n|[\n\r\u2028]/)
     .map((line, index) => ({ line: index + 1, cells: splitCells(line) }))
