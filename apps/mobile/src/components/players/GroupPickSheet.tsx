@@ -1,36 +1,49 @@
 import type { Group } from "@pickleball/shared";
 
 import { useGroupsQuery } from "@/api/groupApi";
-import { Empty, ListRow, Loaded, RowGroup, Sheet } from "@/components/ui";
+import { Button, Chip, Empty, Loaded, Note, Row, Section, Sheet, Text } from "@/components/ui";
 
 import { toCandidate, type Candidate } from "./pickedPlayer";
 
 interface Props {
-  /** Those who are in already, and so are not added again. */
+  /** Those who are in already, and so are not offered. */
   taken: readonly Pick<Candidate, "profileId">[];
-  onAdd(candidates: Candidate[]): void;
+  error: string | null;
+  /** False when they could not be added. */
+  onAdd(candidates: Candidate[]): boolean;
   onClose(): void;
 }
 
-export function GroupPickSheet({ taken, onAdd, onClose }: Props) {
+export function GroupPickSheet({ taken, error, onAdd, onClose }: Props) {
   const query = useGroupsQuery();
+
   function showGroup({ id, name, members }: Group) {
-    const missing = members.filter((member) => !taken.some(({ profileId }) => profileId === member.id));
-    return missing.length === 0 ? (
-      <ListRow key={id} icon="check" title={name} detail="Everyone is in" />
-    ) : (
-      <ListRow
-        key={id}
-        icon="users"
-        title={name}
-        detail={`Add ${missing.length} of ${members.length}`}
-        onPress={() => onAdd(missing.map(toCandidate))}
-      />
+    const offered = members
+      .filter((member) => !taken.some(({ profileId }) => profileId === member.id))
+      .map(toCandidate);
+    const addAll = (
+      <Button kind="quiet" label={`Add all ${offered.length}`} onPress={() => onAdd(offered) && onClose()} />
+    );
+    return (
+      <Section key={id} title={name} action={offered.length > 1 && addAll}>
+        <Row wrap>
+          {offered.map((it) => (
+            <Chip key={it.profileId} icon="user-plus" label={it.name} onPress={() => onAdd([it])} />
+          ))}
+          {offered.length === 0 && <Text tone="muted">Everyone is in</Text>}
+        </Row>
+      </Section>
     );
   }
 
+  const footer = (
+    <>
+      <Note tone="danger" text={error} />
+      <Button label="Done" onPress={onClose} />
+    </>
+  );
   return (
-    <Sheet title="From a group" onClose={onClose}>
+    <Sheet title="From a group" onClose={onClose} footer={footer}>
       <Loaded query={query}>
         {({ items }) =>
           items.length === 0 ? (
@@ -40,7 +53,7 @@ export function GroupPickSheet({ taken, onAdd, onClose }: Props) {
               hint="Make one under Messages, and add all its players with one tap."
             />
           ) : (
-            <RowGroup>{items.map(showGroup)}</RowGroup>
+            items.map(showGroup)
           )
         }
       </Loaded>

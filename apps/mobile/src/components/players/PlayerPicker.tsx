@@ -5,6 +5,7 @@ import { Button, Chip, Column, Field, ListRow, Row, RowGroup, Section } from "@/
 import { useSuggestions } from "@/hooks/setup/useSuggestions";
 import { newId } from "@/platform/newId";
 
+import { GroupPickSheet } from "./GroupPickSheet";
 import { PasteListSheet } from "./PasteListSheet";
 import { PickedList } from "./PickedList";
 import { describeCandidate, type Candidate, type PickedPlayer } from "./pickedPlayer";
@@ -34,6 +35,7 @@ export function PlayerPicker({ players, onChange, findLimit = findSessionLimit, 
   const [pasted, setPasted] = useState("");
   const [error, setError] = useState<string | null>(null);
   const [isPasting, setIsPasting] = useState(false);
+  const [showsGroups, setShowsGroups] = useState(false);
   const [showsAll, setShowsAll] = useState(false);
   const { me, recent, members } = useSuggestions(typed, [...present, ...players]);
 
@@ -102,6 +104,7 @@ export function PlayerPicker({ players, onChange, findLimit = findSessionLimit, 
       </RowGroup>
       <Row wrap>
         {me && <Chip icon="user" label="Add me" onPress={() => add([me])} />}
+        <Chip icon="users" label="From a group" onPress={() => setShowsGroups(true)} />
         <Chip icon="clipboard" label="Paste a list" onPress={() => setIsPasting(true)} />
       </Row>
       {recent.length > 0 && (
@@ -125,6 +128,14 @@ export function PlayerPicker({ players, onChange, findLimit = findSessionLimit, 
         <Section title={players.length === 1 ? "1 player" : `${players.length} players`}>
           <PickedList players={players} onChange={change} />
         </Section>
+      )}
+      {showsGroups && (
+        <GroupPickSheet
+          taken={[...present, ...players]}
+          error={error}
+          onAdd={(candidates) => add(candidates) !== null}
+          onClose={() => setShowsGroups(false)}
+        />
       )}
       {isPasting && (
         <PasteListSheet

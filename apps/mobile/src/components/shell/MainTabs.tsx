@@ -2,6 +2,7 @@ import { Tabs } from "expo-router/js-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName } from "@/components/ui";
+import { showUnread, useChats } from "@/hooks/chat/useChats";
 import { font, usePalette } from "@/theme";
 
 const TABS: { name: string; title: string; icon: IconName }[] = [
@@ -14,6 +15,7 @@ const TABS: { name: string; title: string; icon: IconName }[] = [
 
 export function MainTabs() {
   const palette = usePalette();
+  const { unread } = useChats();
   const { bottom } = useSafeAreaInsets();
   return (
     <Tabs
@@ -22,6 +24,7 @@ export function MainTabs() {
         sceneStyle: { backgroundColor: palette.background },
         tabBarActiveTintColor: palette.accentText,
         tabBarInactiveTintColor: palette.muted,
+        tabBarBadgeStyle: { backgroundColor: palette.accent, color: palette.onAccent, fontFamily: font.bold },
         tabBarLabelStyle: { fontFamily: font.bold, fontSize: 12, lineHeight: 16 },
         tabBarStyle: { height: 60 + bottom, backgroundColor: palette.card, borderColor: palette.border }
       }}
@@ -32,6 +35,7 @@ export function MainTabs() {
           name={name}
           options={{
             title,
+            tabBarBadge: name === "chats" && unread > 0 ? showUnread(unread) : undefined,
             tabBarIcon: ({ focused }) => (
               <Icon name={icon} size={22} tone={focused ? "accentText" : "muted"} />
             )
