@@ -29,7 +29,8 @@ const config: ExpoConfig = {
   },
   web: { output: "single", favicon: "./assets/icon.png" },
   plugins: [
-    ["expo-router", { sitemap: false, asyncRoutes: { web: "production" } }],
+    // Pages are not loaded on demand: a host who loses the signal must still be able to open every one.
+    ["expo-router", { sitemap: false }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 200, backgroundColor: SLATE }],
     ["react-native-maps", { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
     [

@@ -4,7 +4,7 @@ import { PAGE_PADDING } from "@/theme";
 
 import { Divider } from "./ListRow";
 
-/** A long list. It goes in a Screen with `scrolls={false}`, and is imported by path to stay out of the first load. */
+/** A long list. It goes in a Screen with `scrolls={false}`. */
 export function PagedList<Item extends { id: string }>(props: FlashListProps<Item>) {
   return (
     <FlashList

@@ -3,7 +3,7 @@ import QRCode from "react-native-qrcode-svg";
 
 import { corner } from "@/theme";
 
-/** Black on white in either theme, as scanners expect. Imported by path, to stay out of the first load. */
+/** Black on white in either theme, as scanners expect. */
 export function QrCode({ value, label }: { value: string; label: string }) {
   return (
     <View
