@@ -1,7 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 
-import { rankSession, scheduleTournament } from "../../src/index.ts";
+import { findAssignment, rankSession, scheduleTournament } from "../../src/index.ts";
 import { minute, refusedAs, started, teamId } from "../session/support.ts";
 
 const knockout = (teamCount, courts) =>
@@ -57,6 +57,14 @@ test("a corrected semi-final changes the final's team, and other results stay", 
   assert.deepEqual(night.session.rounds[0].games[1], second);
   const stale = () => night.score(night.game, 11, 2, { lineup: { sideA, sideB } });
   assert.throws(stale, refusedAs("lineup_changed"));
+});
+
+test("a team that has lost is out, not sitting out", () => {
+  const night = knockout(4, 1);
+  const [loser] = night.game.sideB;
+  night.playRounds(1);
+  assert.deepEqual(night.round.bench, night.session.rounds[0].games[0].sideA);
+  assert.equal(findAssignment(night.session, loser).kind, "knocked_out");
 });
 
 test("a match that has a result keeps its teams", () => {

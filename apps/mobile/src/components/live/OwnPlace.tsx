@@ -8,6 +8,7 @@ const OFF_COURT = {
   sitting: ["You sit this one out", "Your next court will show here."],
   waiting: ["You join next round", "Your court will show here."],
   resting: ["You're resting", "You won't be drawn until you're back."],
+  knocked_out: ["Your team is out", "You can follow the rest of the tournament here."],
   left: ["You've left this session", "Ask the host if you want to come back."]
 } as const;
 

@@ -20,7 +20,7 @@ function replaceTeams(session: Session, game: Game, teamA: string, teamB: string
     otherFinals: [],
     status: isGameOver(game) ? game.status : "scheduled"
   };
-  const bench = [...round.bench, ...lineupIds(game)].filter((id) => !lineupIds(changed).includes(id));
+  const bench = round.bench.filter((id) => !lineupIds(changed).includes(id));
   return withRounds(session, { ...withGames(round, changed), bench });
 }
 

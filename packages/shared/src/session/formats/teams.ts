@@ -2,13 +2,19 @@ import { activePlayers, lineupIds } from "../engine/lookup.ts";
 import type { Round } from "../model/round.ts";
 import type { Session } from "../model/session.ts";
 import type { SessionSettings } from "../model/settings.ts";
-import { readBracket } from "./bracket.ts";
+import { findBracketPlace, readBracket } from "./bracket.ts";
 import { listUndrawn, takeSlot, type Fixture } from "./fixtures.ts";
 import type { DrawInput, Format } from "./format.ts";
 import { countRepeatedSides, pickCheapest } from "./splitFour.ts";
 
 export const isKnockout = ({ format, teamSchedule }: Pick<SessionSettings, "format" | "teamSchedule">) =>
   format === "team_rally" && teamSchedule === "single_elim";
+
+/** Whether a team is out of the bracket after these rounds. */
+export function indexKnockedOut(session: Session, rounds: Round[]) {
+  const matches = isKnockout(session) ? readBracket(session.teams, rounds) : [];
+  return (teamId: string | null) => teamId !== null && findBracketPlace(matches, teamId).rank > 1;
+}
 
 /** A void game is not drawn again: the host can still give it a result. */
 function listFixturesLeft(session: Session, rounds: Round[]): Fixture[] {
@@ -66,7 +72,9 @@ function draw(input: DrawInput) {
     sideB: pickSide(input, fixture.teamB)
   }));
   const playing = new Set(games.flatMap(lineupIds));
-  return { games, bench: players.map((player) => player.id).filter((id) => !playing.has(id)) };
+  const isOut = indexKnockedOut(session, earlier);
+  const bench = players.filter(({ id, teamId }) => !playing.has(id) && !isOut(teamId));
+  return { games, bench: bench.map((player) => player.id) };
 }
 
 function isPlayedOut(session: Session) {

@@ -2,6 +2,7 @@ import { isSessionHost } from "../engine/context.ts";
 import { currentRound, isGameOver, lineupIds, roundHasScores, roundPlayerIds } from "../engine/lookup.ts";
 import { isPlayerInGame } from "../engine/scoring.ts";
 import { moveOnLadder } from "../formats/kingOfTheCourt.ts";
+import { indexKnockedOut } from "../formats/teams.ts";
 import type { Game, Round, Side } from "../model/round.ts";
 import type { Session } from "../model/session.ts";
 
@@ -9,7 +10,7 @@ export type Assignment =
   | { kind: "playing"; round: Round; game: Game; side: Side; partnerIds: string[]; opponentIds: string[] }
   | { kind: "sitting"; round: Round }
   /** "waiting": active but in no round yet, or the session is not live. */
-  | { kind: "waiting" | "resting" | "left" };
+  | { kind: "waiting" | "resting" | "left" | "knocked_out" };
 
 export function findOwnPlayer(session: Session, profileId: string) {
   const own = session.players.filter((player) => player.profileId === profileId);
@@ -18,7 +19,7 @@ export function findOwnPlayer(session: Session, profileId: string) {
 
 /** Where a player should be now. */
 export function findAssignment(session: Session, playerId: string): Assignment {
-  const presence = session.players.find((player) => player.id === playerId)?.presence ?? "left";
+  const { presence = "left", teamId = null } = session.players.find((player) => player.id === playerId) ?? {};
   const round = session.status === "live" ? currentRound(session) : undefined;
   const game = round?.games.find((it) => lineupIds(it).includes(playerId));
   if (round && game && (presence === "active" || !isGameOver(game))) {
@@ -34,6 +35,7 @@ export function findAssignment(session: Session, playerId: string): Assignment {
     };
   }
   if (presence !== "active") return { kind: presence };
+  if (indexKnockedOut(session, session.rounds)(teamId)) return { kind: "knocked_out" };
   return round && roundPlayerIds(round).includes(playerId) ? { kind: "sitting", round } : { kind: "waiting" };
 }
 

@@ -43,7 +43,11 @@ export async function listSessions(deps: Deps, viewerId: string, query: z.infer<
 export async function listRecentPlayers(deps: Deps, viewerId: string) {
   const rows = await deps.stores.sessionLists.list(viewerId, { hostedOnly: true, limit: RECENT_SESSIONS });
   const recent = new Map<string, RecentPlayer>();
-  for (const { profileId, name, skill, former } of rows.flatMap((row) => row.players)) {
+  // A team with no roster plays as one guest under its own name.
+  const people = rows.flatMap(({ head, players }) =>
+    players.filter((player) => player.profileId || !head.teams.some((team) => team.name === player.name))
+  );
+  for (const { profileId, name, skill, former } of people) {
     const key = profileId ?? name.toLowerCase();
     if (!former && profileId !== viewerId && !recent.has(key)) recent.set(key, { profileId, name, skill });
   }

@@ -20,15 +20,17 @@ export function WeeksTab({ league, isAdmin }: { league: League; isAdmin: boolean
     const changed = await changeLeague({ leagueId, type, week }).unwrap();
     openWeek(changed.weeks[week - 1]);
   });
+  const live = weeks.find((week) => week.status === "live");
   const [next] = weeks
     .filter((week) => week.status === "scheduled")
     .sort((a, b) => a.startsAt.localeCompare(b.startsAt));
 
   return (
     <>
+      {live && <Button kind="primary" label={`Open week ${live.week}`} onPress={() => openWeek(live)} />}
       {isAdmin && next && (
         <Button
-          kind="primary"
+          kind={live ? "secondary" : "primary"}
           icon="play"
           label={`Start week ${next.week}`}
           busy={task.busy}

@@ -12,7 +12,8 @@ import { usePalette } from "@/theme";
 
 import { MatchSides } from "./MatchSides";
 
-const MATCH_WIDTH = 148;
+/** Narrow enough that a third stage shows at the edge of a small phone. */
+const MATCH_WIDTH = 136;
 const LINK_WIDTH = 16;
 const MATCH_HEIGHT = 76;
 

@@ -35,7 +35,9 @@ function TournamentView({ tournament, session, isHost }: Props) {
   const { attempt } = useSessionCommands(id);
   const rows = rankSession(session);
   const leaders = rows.filter((row) => row.rank === 1).map((row) => row.name);
-  const isWon = status === "finished" && (leaders.length === 1 || !isKnockout(session));
+  const isWon =
+    status === "finished" &&
+    (isKnockout(session) ? leaders.length === 1 : rows.some((row) => row.played > 0));
 
   async function openCourts() {
     if (status !== "draft" || (await attempt({ type: "start" }))) router.push(`/session/${id}`);
