@@ -12,7 +12,7 @@ import {
 } from "@pickleball/shared";
 
 import type { Deps } from "../../../deps.ts";
-import { listEntries, type NewEntry } from "../domain/entries.ts";
+import { emptyLog, listEntries } from "../domain/entries.ts";
 import { noSuchSession, readSession } from "./access.ts";
 import { holdActor, type Actor } from "./holdActor.ts";
 import { addStep, saveSteps, type Saved } from "./saveSession.ts";
@@ -24,8 +24,7 @@ export async function runLocked(tx: Deps, before: Session, actor: Actor, command
   const context = { ...actor, now: tx.now().toISOString() };
   const sentIds = commands.map(({ id }) => id);
   const doneIds = await tx.stores.sessionLog.findAccepted(before.id, sentIds);
-  const acceptedIds: string[] = [];
-  const entries: NewEntry[] = [];
+  const log = emptyLog();
   const refusals = new Map<string, Refusal>();
   let saved: Saved = { session: before, deltas: [] };
   for (const sent of commands) {
@@ -34,16 +33,15 @@ export async function runLocked(tx: Deps, before: Session, actor: Actor, command
     try {
       const command = await attachDraw(saved.session, sent, context, pause);
       const next = applyCommand(saved.session, command, context);
-      entries.push(...listEntries(saved.session, command, context));
-      acceptedIds.push(command.id);
+      log.entries.push(...listEntries(saved.session, command, context));
+      log.commandIds.push(command.id);
       saved = addStep(saved, next, [command.id]);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       refusals.set(sent.id, error);
     }
   }
-  await tx.stores.sessionLog.add(before.id, acceptedIds, entries);
-  await saveSteps(tx, before, saved);
+  await saveSteps(tx, before, saved, log);
   return { ...saved, refusals };
 }
 

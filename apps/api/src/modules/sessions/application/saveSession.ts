@@ -14,6 +14,7 @@ import {
 import type { Deps } from "../../../deps.ts";
 import { sendNotices } from "../../notices/application/notices.ts";
 import { findDueAt } from "../domain/dueAt.ts";
+import { emptyLog } from "../domain/entries.ts";
 import { compareMembers, listMembers } from "../domain/members.ts";
 
 export interface Saved {
@@ -52,9 +53,14 @@ async function notifyMembers(tx: Deps, before: Session, after: Session) {
 }
 
 /** Stores the steps taken from a locked session, and tells everyone concerned once they commit. */
-export async function saveSteps(tx: Deps, before: Session, { session, deltas }: Saved) {
-  if (deltas.length === 0) return;
-  const token = await tx.stores.sessions.save(before, session, findDueAt(session, tx.now().toISOString()));
+export async function saveSteps(tx: Deps, before: Session, { session, deltas }: Saved, log = emptyLog()) {
+  if (deltas.length === 0) return tx.stores.sessionLog.add(session.id, log);
+  const token = await tx.stores.sessions.save(
+    before,
+    session,
+    findDueAt(session, tx.now().toISOString()),
+    log
+  );
   for (const delta of deltas) tx.publish(sessionTopic(session.id), delta);
   if (token) {
     const view = toSpectatorView(session);

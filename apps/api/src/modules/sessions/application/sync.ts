@@ -13,6 +13,7 @@ import { settleSession } from "./autoAdvance.ts";
 import { holdActor } from "./holdActor.ts";
 import { hostSession } from "./hostSession.ts";
 import { runLocked } from "./runCommands.ts";
+import type { Saved } from "./saveSession.ts";
 
 type Refusals = Map<string, Refusal>;
 
@@ -46,21 +47,21 @@ async function runQueue(tx: Deps, viewerId: string, id: string, queue: OutboxCom
   return result;
 }
 
-async function catchUp(deps: Deps, viewerId: string, have: SyncRequest["have"], made: SyncReply["deltas"]) {
+async function catchUp(deps: Deps, viewerId: string, have: SyncRequest["have"], made: Map<string, Saved>) {
   const news: Pick<SyncReply, "deltas" | "sessions" | "missingIds"> = {
     deltas: [],
     sessions: [],
     missingIds: []
   };
   const versions = new Map(have.map(({ id, version }) => [id, version]));
-  const found = await deps.stores.sessions.findMany([...versions.keys()]);
+  const found = await deps.stores.sessions.findMany([...versions.keys()].filter((id) => !made.has(id)));
   for (const [id, version] of versions) {
-    const session = found.find((it) => it.id === id);
+    const session = made.get(id)?.session ?? found.find((it) => it.id === id);
     if (!session || !(await maySeeSession(deps, session, viewerId))) {
       news.missingIds.push(id);
       continue;
     }
-    const deltas = made.filter((delta) => delta.sessionId === id && delta.version > (version ?? 0));
+    const deltas = made.get(id)?.deltas.filter((delta) => delta.version > (version ?? 0)) ?? [];
     if (version && version + deltas.length === session.version) news.deltas.push(...deltas);
     else news.sessions.push(session);
   }
@@ -69,15 +70,17 @@ async function catchUp(deps: Deps, viewerId: string, have: SyncRequest["have"], 
 
 export async function syncOutbox(deps: Deps, viewerId: string, request: SyncRequest): Promise<SyncReply> {
   const refusals: Refusals = new Map();
-  const deltas: SyncReply["deltas"] = [];
+  const made = new Map<string, Saved>();
   for (const [id, queue] of groupBySession(request.commands, refusals)) {
     const saved = await deps.transaction((tx) => runQueue(tx, viewerId, id, queue, refusals));
-    if (saved) deltas.push(...saved.deltas, ...(await settleSession(deps, saved.session)).deltas);
+    if (!saved) continue;
+    const { session, deltas } = await settleSession(deps, saved.session);
+    made.set(id, { session, deltas: [...saved.deltas, ...deltas] });
   }
   const outcomes = request.commands.map(({ id }) => {
     const refusal = refusals.get(id);
     return { id, refusal: refusal ? { code: refusal.code, message: refusal.message } : null };
   });
-  const news = await catchUp(deps, viewerId, request.have, deltas);
+  const news = await catchUp(deps, viewerId, request.have, made);
   return { outcomes, ...news, serverTime: deps.now().toISOString() };
 }

@@ -7,7 +7,15 @@ import {
   type SessionCommand
 } from "@pickleball/shared";
 
-export type NewEntry = Omit<ScoreEntry, "enteredByName">;
+type NewEntry = Omit<ScoreEntry, "enteredByName">;
+
+/** All that is kept of accepted commands. */
+export interface CommandLog {
+  commandIds: string[];
+  entries: NewEntry[];
+}
+
+export const emptyLog = (): CommandLog => ({ commandIds: [], entries: [] });
 
 /** What an accepted command adds to its game's history, whether or not it stands. */
 export function listEntries(session: Session, command: SessionCommand, context: CommandContext): NewEntry[] {

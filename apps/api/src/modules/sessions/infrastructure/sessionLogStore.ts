@@ -3,7 +3,8 @@ import { and, eq, getTableColumns, inArray } from "drizzle-orm";
 
 import type { Db } from "../../../database/types.ts";
 import { profiles } from "../../accounts/infrastructure/tables.ts";
-import type { NewEntry } from "../domain/entries.ts";
+import type { CommandLog } from "../domain/entries.ts";
+import { listLogWrites, sendEach } from "./rowWrites.ts";
 import { scoreEntries, sessionCommands } from "./tables.ts";
 
 const { arrival, sessionId: entrySessionId, ...entryColumns } = getTableColumns(scoreEntries);
@@ -17,14 +18,7 @@ export function createSessionLogStore(db: Db) {
         .where(and(eq(sessionCommands.sessionId, sessionId), inArray(sessionCommands.id, ids)));
       return new Set(rows.map(({ id }) => id));
     },
-    async add(sessionId: string, commandIds: string[], entries: NewEntry[]) {
-      if (commandIds.length > 0) {
-        await db.insert(sessionCommands).values(commandIds.map((id) => ({ sessionId, id })));
-      }
-      if (entries.length > 0) {
-        await db.insert(scoreEntries).values(entries.map((entry) => ({ ...entry, sessionId })));
-      }
-    },
+    add: (sessionId: string, log: CommandLog) => sendEach(db, listLogWrites(db, sessionId, log)),
     listForGame: (sessionId: string, gameId: string): Promise<ScoreEntry[]> =>
       db
         .select({ ...entryColumns, enteredByName: profiles.displayName })

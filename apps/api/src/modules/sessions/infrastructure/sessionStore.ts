@@ -4,6 +4,7 @@ import { and, eq, inArray, lte } from "drizzle-orm";
 import type { Db } from "../../../database/types.ts";
 import { personColumns } from "../../accounts/infrastructure/profileStore.ts";
 import { profiles } from "../../accounts/infrastructure/tables.ts";
+import type { CommandLog } from "../domain/entries.ts";
 import { readSessions } from "./readSessions.ts";
 import { recallState } from "./recentStates.ts";
 import { sessionGames, sessions } from "./tables.ts";
@@ -38,7 +39,8 @@ export function createSessionStore(db: Db) {
         ? db.select(personColumns).from(profiles).where(inArray(profiles.id, ids)).for("key share")
         : [],
     insertDraft: (draft: Session) => insertDraft(db, draft),
-    save: (before: Session, after: Session, dueAt: string | null) => writeChange(db, before, after, dueAt),
+    save: (before: Session, after: Session, dueAt: string | null, log: CommandLog) =>
+      writeChange(db, before, after, dueAt, log),
     async findIdByGame(gameId: string) {
       const rows = await db
         .select({ id: sessionGames.sessionId })
