@@ -12,9 +12,8 @@ const describeShown = (session: Session) =>
 
 /** Keeps entries in step with what the host does on court, such as sending someone home. */
 export async function followSession(tx: Deps, before: Session, after: Session) {
-  const eventIds = await tx.stores.events.listIdsOfSession(after.id);
-  if (eventIds.length === 0 || describeShown(before) === describeShown(after)) return;
-  for (const eventId of eventIds) {
+  if (describeShown(before) === describeShown(after)) return;
+  for (const eventId of await tx.stores.events.listIdsOfSession(after.id)) {
     const entries = await tx.stores.eventEntries.list(eventId);
     for (const { profileId, state } of entries) {
       const isHere = isPresent(after, profileId);
