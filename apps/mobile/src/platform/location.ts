@@ -15,7 +15,7 @@ export async function locateDevice(precise = false): Promise<LocationOutcome> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
     if (!(await Location.hasServicesEnabledAsync())) return { status: "servicesOff" };
-    // On Android even a request that is already granted takes the app out of the foreground for a moment.
+    // A request can pause the app, and every return to the foreground takes a fix: ask only if we must.
     const held = await Location.getForegroundPermissionsAsync();
     const permission = held.granted ? held : await Location.requestForegroundPermissionsAsync();
     if (!permission.granted) return { status: permission.canAskAgain ? "denied" : "blocked" };

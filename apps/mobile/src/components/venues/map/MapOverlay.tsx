@@ -24,7 +24,7 @@ export function MapOverlay({ view, size, map, origin, chosenId, onPressMarker }:
 
   return (
     <>
-      {placeLabels({ ...map, markers }, locate, start ? [start] : []).map((label, at) => (
+      {placeLabels({ ...map, markers }, locate, size, start ? [start] : []).map((label, at) => (
         <Text
           key={at}
           aria-hidden

@@ -1,5 +1,7 @@
 import type { GeoPoint, VenueMap } from "@pickleball/shared";
 
+import type { MapSize } from "./projection";
+
 export interface Pixel {
   x: number;
   y: number;
@@ -24,6 +26,7 @@ export const pinDiameter = (count: number) => (count > 1 ? 24 + 4 * String(count
 export function placeLabels(
   { towns, markers }: VenueMap,
   locate: (point: GeoPoint) => Pixel,
+  size: MapSize,
   reserved: Box[]
 ) {
   const taken = [
@@ -48,8 +51,11 @@ export function placeLabels(
   return wanted.flatMap(({ point, text, isVenue, drops }) => {
     const { x, y } = locate(point);
     const width = Math.min(LONGEST_LABEL, (text.length + 1) * LETTER_WIDTH);
+    if (x < 0 || x > size.width) return [];
+    const inset = Math.min(size.width - width / 2, Math.max(width / 2, x));
     const box = drops
-      .map((drop) => ({ x, y: y + drop, width, height: LABEL_HEIGHT }))
+      .map((drop) => ({ x: inset, y: y + drop, width, height: LABEL_HEIGHT }))
+      .filter((spot) => spot.y > LABEL_HEIGHT / 2 && spot.y < size.height - LABEL_HEIGHT / 2)
       .find((spot) => !taken.some((other) => overlap(spot, other)));
     if (!box) return [];
     taken.push(box);
