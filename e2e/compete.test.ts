@@ -92,6 +92,7 @@ test("a single elimination is built in the wizard and played to its winner", asy
   const phone = await publish("Single elimination");
   await beat(phone, gains, dinkers);
   await beat(phone, lobsters, kitchen);
+  await phone.see(/Single elimination · Round 2/);
   await beat(phone, gains, lobsters);
   await phone.see("See results");
   await phone.tap("Back");

@@ -22,7 +22,7 @@ export function GameSides({ game, compact }: { game: Game; compact?: boolean }) 
               {line}
             </Text>
           ))}
-          {teamId && (
+          {teamId && names.join() !== nameOf(teamId) && (
             <Text variant="small" tone="muted">
               {names.join(" & ")}
             </Text>

@@ -3,6 +3,7 @@ import {
   findDrawObstacle,
   findReachedLimit,
   isGameOver,
+  isKnockout,
   lineupIds,
   type Session
 } from "@pickleball/shared";
@@ -45,6 +46,13 @@ export function findMainAction(live: Live, now: string): Action | null {
     return { label, run: () => open(<ScoreSheet game={game} />) };
   }
   if (!isHost) return null;
+
+  const voided =
+    isKnockout(session) && session.rounds.flatMap((it) => it.games).find((it) => it.status === "void");
+  if (voided) {
+    const note = "A void game has no winner to move on. Give it a score, or a forfeit under Games.";
+    return { label: "Score the void game", note, run: () => open(<ScoreSheet game={voided} />) };
+  }
 
   const limit = round && findReachedLimit(session, now);
   if (limit)

@@ -1,4 +1,4 @@
-import { formatLabel, type Session } from "@pickleball/shared";
+import { formatLabel, TOURNAMENT_KINDS, type Session } from "@pickleball/shared";
 import { router } from "expo-router";
 import { useState } from "react";
 
@@ -43,7 +43,10 @@ export function SessionTabs() {
   const Body = tab && VIEWS[tab];
   const action = findMainAction(live, now);
   const subtitle = [
-    session.theme && formatLabel(session.format),
+    session.theme &&
+      (session.teamSchedule === "four_teams"
+        ? formatLabel(session.format)
+        : TOURNAMENT_KINDS[session.teamSchedule]),
     describeProgress(session),
     minutesLeft !== null && (minutesLeft > 0 ? `${describeMinutes(minutesLeft)} left` : "Time is up")
   ];
