@@ -3,6 +3,9 @@ import { captureRef } from "react-native-view-shot";
 
 /** Downloads a picture of the view. */
 export async function shareImage(view: View, title: string) {
+  // A canvas has no tabular figures, so text that was laid out with them would be drawn with gaps.
+  for (const part of (view as unknown as HTMLElement).querySelectorAll("div"))
+    part.style.fontVariant = "normal";
   const link = document.createElement("a");
   link.href = await captureRef(view, { format: "png", result: "data-uri" });
   link.download = `${title}.png`;

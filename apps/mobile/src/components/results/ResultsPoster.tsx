@@ -60,7 +60,12 @@ export function ResultsPoster({ session, onReady }: { session: Session; onReady(
         <Row gap={GAP} style={{ alignItems: "flex-start" }}>
           {deal(rows, rows.length > 8 ? roundColumns.length : 1).map((part, index) => (
             <Column key={index} grow>
-              <FigureTable label="Standings" items={part} figures={listStandingFigures(explanation)} />
+              <FigureTable
+                isRanked
+                label="Standings"
+                items={part}
+                figures={listStandingFigures(explanation)}
+              />
             </Column>
           ))}
         </Row>
