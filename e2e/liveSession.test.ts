@@ -187,3 +187,42 @@ test("when a round is played both on an offline phone and on the server, the hos
   await phone.seeNo("was drawn twice");
   await session.until((it) => it.rounds[1].games[0].scoreB === 4);
 });
+
+test("the host swaps, rates, lets a player leave and return, drops a court, voids a game and cancels", async () => {
+  const { session, phone } = await openAsHost({ format: "singles", courts: 2, players: guests(5) });
+  const before = await session.read();
+  const [{ games, bench }] = before.rounds;
+  const [sitter, starter] = [bench[0], games[0].sideA[0]].map(nameIn(before));
+
+  await phone.tap(sitter);
+  await phone.tap("4.5", "radio");
+  await phone.tap("Swap places");
+  await phone.tap(`${starter} Court 1`);
+  await phone.tap(starter);
+  await phone.tap("Leave");
+  await phone.tap("Players", "tab");
+  await phone.see("Left · 1");
+  await phone.tap(new RegExp(`^${starter}, games`));
+  await phone.tap("Return to play");
+  await phone.see("Playing · 5");
+  await phone.tap("Session menu");
+  await phone.tap("Courts and settings");
+  await phone.tap("Courts: less");
+  await phone.tap("Auto-advance", "switch");
+  await phone.tap("Save");
+  await phone.tap("Courts", "tab");
+  await phone.tap("Court 2 options");
+  await phone.tap("Void this game");
+  await phone.tap("Void game");
+  await enterFinal(phone, "Enter score", 2);
+  await phone.see("Round 2");
+  await phone.tap("Session menu");
+  await phone.tap("Cancel session");
+  await phone.see("Cancel the session?");
+  await phone.tap("Cancel session");
+
+  const { rounds, players } = await session.until((it) => it.status === "cancelled");
+  assert.deepEqual(rounds[0].games[0].sideA, bench);
+  assert.deepEqual([rounds[0].games[1].status, rounds[1].games.length], ["void", 1]);
+  assert.equal(players.find((it) => it.name === sitter).skill, 4.5);
+});
