@@ -5,7 +5,7 @@ import { after, test } from "node:test";
 import { sql } from "drizzle-orm";
 
 import { openEmbedded } from "../../src/database/embedded.ts";
-import { createClient, ok } from "../support/client.ts";
+import { createClient, eventually, ok } from "../support/client.ts";
 import { spawnServer } from "../support/serverProcess.ts";
 import { makeScratchFolder } from "../support/testServer.ts";
 
@@ -34,4 +34,15 @@ test("a second process is refused, and a killed one loses nothing and leaves no 
   const second = await spawnServer({ DATA_DIR });
   t.after(() => second.close());
   assert.equal((await ok(createClient(second.url, ann.token).get("/me"))).displayName, "Ann");
+});
+
+test("the database is tidied every quarter of an hour", async (t) => {
+  t.mock.timers.enable({ apis: ["setInterval"] });
+  const { db, close } = await openEmbedded(DATA_DIR);
+  t.after(close);
+  await db.execute(sql`create table tidied as select generate_series(1, 7)`);
+  t.mock.timers.tick(15 * 60_000);
+  const countedRows = async () =>
+    (await db.execute(sql`select reltuples from pg_class where relname = 'tidied'`)).rows[0];
+  await eventually(async () => (await countedRows()).reltuples === 7);
 });
