@@ -9,7 +9,7 @@ export async function startServerWorld() {
   const server = await startTestServer({ now: () => new Date((clock += 1)) });
   const people = [];
   for (const name of ["Host", "Ann", "Bo", "Cy"]) people.push(await server.signUp(name));
-  const tap = await people[0].connect();
+  let tap = await people[0].connect();
   const tappedIds = new Set();
   return {
     people,
@@ -25,6 +25,9 @@ export async function startServerWorld() {
       const reply = await ok(person.post("/sync", request));
       for (const { id } of reply.sessions.filter((session) => !tappedIds.has(session.id))) {
         tappedIds.add(id);
+        // A socket for each night keeps a long run under the limits on messages and topics.
+        tap.socket.close();
+        tap = await people[0].connect();
         await tap.subscribe(sessionTopic(id));
       }
       await tap.settle();
