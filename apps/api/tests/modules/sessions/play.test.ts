@@ -79,7 +79,7 @@ test("the later of two finals stands, both are kept, and the host is told", asyn
   const [game] = currentGames(session);
   const older = { id: randomUUID(), enteredAt: new Date(Date.now() - 5000).toISOString() };
   await ok(score(host, game, 11, 7));
-  for (const _replay of [1, 2]) assert.equal((await ok(score(ann, game, 11, 9, older))).scoreB, 7);
+  for (let sent = 0; sent < 2; sent++) assert.equal((await ok(score(ann, game, 11, 9, older))).scoreB, 7);
 
   const { items } = await ok(ann.get(`/games/${game.id}/entries`));
   assert.equal(items.map((it) => `${it.enteredByName} ${it.scoreB}`).join(), "Ann 9,Host 7");
@@ -101,7 +101,7 @@ test("a queue runs in order, past a refusal, and only once", async () => {
     command(session, { type: "addPlayers", players: guests(1) }),
     command(session, { type: "start" })
   ];
-  for (const _replay of [1, 2]) {
+  for (let sent = 0; sent < 2; sent++) {
     const { outcomes, sessions } = await sync(host, commands, [{ id: session.id, version: null }]);
     assert.equal(outcomes.map(({ refusal }) => Boolean(refusal)).join(), "false,true,true,false,false");
     assert.deepEqual([sessions[0].status, sessions[0].players.length, sessions[0].version], ["live", 3, 3]);
