@@ -14,7 +14,8 @@ test("codes go out by SMTP, and even the fullest log says nothing about the pers
   const smtp = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
     disableReverseLookup: true,
-    onRcptTo: ({ address }, _session, done) => done(address.startsWith("gone") ? new Error(`No ${address}`) : null),
+    onRcptTo: ({ address }, _session, done) =>
+      done(address.startsWith("gone") ? new Error(`No ${address}`) : null),
     async onData(stream, { envelope }, done) {
       inbox.set(envelope.rcptTo[0].address, await text(stream));
       done();

@@ -20,7 +20,10 @@ test("beyond loopback the server needs encryption and mail, and says how to get 
   assert.throws(plan(exposed), /TLS_CERT_FILE.*TRUST_PROXY.*SMTP_URL/s);
   assert.throws(plan({ ...exposed, SMTP_URL }), /TLS_CERT_FILE/);
   assert.throws(plan({ ...exposed, TRUST_PROXY: "loopback" }), /SMTP_URL/);
-  assert.throws(plan({ ...exposed, TRUST_PROXY: "loopback", SMTP_URL, PUBLIC_URL: "http://club.test" }), /https/);
+  assert.throws(
+    plan({ ...exposed, TRUST_PROXY: "loopback", SMTP_URL, PUBLIC_URL: "http://club.test" }),
+    /https/
+  );
   assert.doesNotThrow(plan({ ...exposed, TRUST_PROXY: "10.0.0.0/8, ::1", SMTP_URL }));
   assert.doesNotThrow(plan({ ...exposed, DEV_MODE: "1" }));
   assert.doesNotThrow(plan({}));
@@ -36,8 +39,11 @@ test("with a certificate the server speaks HTTPS and WSS, and nothing plain", as
   const folder = makeScratchFolder();
   t.after(() => rmSync(folder, { recursive: true }));
   const [TLS_CERT_FILE, TLS_KEY_FILE] = [join(folder, "cert.pem"), join(folder, "key.pem")];
-  const request = "req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=test -addext subjectAltName=IP:127.0.0.1";
-  execFileSync("openssl", [...request.split(" "), "-out", TLS_CERT_FILE, "-keyout", TLS_KEY_FILE], { stdio: "ignore" });
+  const request =
+    "req -x509 -newkey rsa:2048 -nodes -days 1 -subj /CN=test -addext subjectAltName=IP:127.0.0.1";
+  execFileSync("openssl", [...request.split(" "), "-out", TLS_CERT_FILE, "-keyout", TLS_KEY_FILE], {
+    stdio: "ignore"
+  });
   const server = await startTestServer({ environment: { TLS_CERT_FILE, TLS_KEY_FILE } });
   t.after(server.close);
   const ca = readFileSync(TLS_CERT_FILE);
