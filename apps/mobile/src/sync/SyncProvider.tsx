@@ -1,3 +1,5 @@
+import "../platform/randomness";
+
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { router } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";

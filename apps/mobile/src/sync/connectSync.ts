@@ -8,7 +8,7 @@ import {
   type SyncReply
 } from "@pickleball/shared";
 
-import { newId } from "@/platform/newId";
+import { v7 as timeOrderedId } from "uuid";
 
 import type { Ledger } from "./ledger";
 import { createLocalNotifier } from "./notifier";
@@ -42,7 +42,7 @@ export function connectSync(ledger: Ledger, link: ServerLink, alerts: DeviceAler
   const client = createSyncClient(ledger, {
     post: (request) => link.call<SyncReply>("POST", "/sync", request),
     deviceNow: Date.now,
-    newId: (msecs) => newId({ msecs }),
+    newId: (msecs) => timeOrderedId({ msecs }),
     pause: createPause(),
     later
   });
