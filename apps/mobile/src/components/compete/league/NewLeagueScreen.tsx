@@ -11,6 +11,7 @@ import {
 import { router } from "expo-router";
 import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
+import type * as z from "zod";
 
 import { useCreateLeagueMutation } from "@/api/competeApi";
 import { GameRuleFields } from "@/components/setup/GameRuleFields";
@@ -24,7 +25,7 @@ import { AdminList } from "./AdminList";
 import { findNextWeekday } from "../times";
 
 export function NewLeagueScreen() {
-  const [defaultValues] = useState(() => ({
+  const [defaultValues] = useState<z.input<typeof newLeagueSchema>>(() => ({
     id: newId(),
     name: "",
     season: String(new Date().getFullYear()),
