@@ -6,6 +6,8 @@ export default {
   resolver: "react-native-worklets/jest/resolver.js",
   testMatch: ["<rootDir>/tests/**/*.test.{ts,tsx}"],
   testTimeout: 120_000,
+  // Never in the main process, which the app's retry timers would keep from exiting.
+  maxWorkers: 2,
   moduleNameMapper: { "^@/(.*)$": "<rootDir>/src/$1" },
   setupFiles: ["react-native-gesture-handler/jestSetup.js"],
   setupFilesAfterEnv: ["<rootDir>/tests/support/deviceMocks.ts"],
