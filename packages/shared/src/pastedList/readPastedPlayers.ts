@@ -28,11 +28,12 @@ function splitSkill(cell: string) {
 }
 
 /** "Ann 4" gives a skill, but in "Sam 2, Sam 3" or "Guest 1" the numbers tell people apart. */
-function findNumberedNames(cells: string[]) {
+function findNumberedNames(cells: string[], isTyped: boolean) {
   const seen = new Set<string>();
   const numbered = new Set<string>();
   for (const { name, rating } of cells.map(splitSkill)) {
-    if (seen.has(name) || (rating && !skillSchema.safeParse(Number(rating)).success)) numbered.add(name);
+    if (isTyped || seen.has(name) || (rating && !skillSchema.safeParse(Number(rating)).success))
+      numbered.add(name);
     seen.add(name);
   }
   return numbered;
@@ -70,8 +71,11 @@ function readRow({ line, cells }: PastedRow, numbered: Set<string>, isOnePerson:
   }
 }
 
-/** Reads names, each with an optional skill, as people paste them from a chat or a spreadsheet. */
-export function readPastedPlayers(text: string): PastedList {
+/**
+ * Reads names, each with an optional skill, as people paste them from a chat or a spreadsheet. Names that are typed
+ * one by one have no list to judge "Sam 2" by, so there only a decimal is a skill.
+ */
+export function readPastedPlayers(text: string, { isTyped = false } = {}): PastedList {
   if (text.length > MAX_PASTED_LENGTH) {
     return { players: [], notes: ["That list is too long. Paste only the names and skills"] };
   }
@@ -83,7 +87,10 @@ export function readPastedPlayers(text: string): PastedList {
   const people = hasHeader
     ? rows
     : rows.map(({ line, cells }) => ({ line, cells: cells.flatMap((it) => it.split(/(?:^| )(?:and|&) /)) }));
-  const numbered = findNumberedNames(people.flatMap((row) => row.cells.map(tidy)));
+  const numbered = findNumberedNames(
+    people.flatMap((row) => row.cells.map(tidy)),
+    isTyped
+  );
   for (const row of people) readRow(row, numbered, hasHeader, list);
 
   const hasColumns =

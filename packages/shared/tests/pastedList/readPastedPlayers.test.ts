@@ -65,3 +65,9 @@ test("a paste that is far too long is refused", () => {
   assert.deepEqual(players, []);
   assert.match(notes[0], /too long/);
 });
+
+test("a typed name keeps its whole number, and only a decimal is a skill", () => {
+  const readTyped = (text) => readPastedPlayers(text, { isTyped: true }).players;
+  for (let n = 1; n <= 9; n++) assert.deepEqual(readTyped(`Sam ${n}`), [{ name: `Sam ${n}`, skill: null }]);
+  assert.deepEqual(readTyped("Ann 4.0"), [{ name: "Ann", skill: 4 }]);
+});

@@ -59,7 +59,7 @@ export function PlayerPicker({ players, onChange, findLimit = findSessionLimit, 
 
   function addTyped() {
     if (!typed.trim()) return players;
-    const read = readPastedPlayers(typed);
+    const read = readPastedPlayers(typed, { isTyped: true });
     const problem = read.notes[0] ?? (read.players.length === 0 ? "A name needs a letter" : null);
     if (!problem) return addSearched(read.players.map((player) => ({ ...player, profileId: null })));
     setError(problem.replace(/^Line 1: /, "Check the name: "));
