@@ -35,7 +35,6 @@ const light: Palette = {
   scrim: "rgba(15, 23, 42, 0.5)"
 };
 
-export const palettes = { dark, light };
 export const usePalette = () => (useColorScheme() === "dark" ? dark : light);
 
 export type Tone = "text" | "muted" | "accentText" | "onAccent" | "danger" | "next" | "done";
