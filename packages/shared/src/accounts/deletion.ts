@@ -9,3 +9,7 @@ export const accountDeletionSchema = z.object({
 
 /** Tells the person's other phones to wipe themselves, just before their sockets close. */
 export const ACCOUNT_DELETED = "account_deleted";
+
+/** How a phone that was away learns of a deletion, since the server keeps nothing of it. */
+export const accountStandingSchema = z.object({ exists: z.boolean() });
+export type AccountStanding = z.infer<typeof accountStandingSchema>;

@@ -2,7 +2,7 @@ import * as z from "zod";
 
 import { idSchema, instantSchema, typedText } from "../common/index.ts";
 import { idOrNewSchema, sessionSettingsSchema } from "../session/index.ts";
-import { rosterSchema } from "./team.ts";
+import { teamSchema } from "./team.ts";
 import { competitionRulesShape } from "./tournament.ts";
 
 export const MAX_LEAGUE_WEEKS = 52;
@@ -67,7 +67,7 @@ export const leagueSchema = leagueDetailsSchema.extend({
   timeZone: z.string(),
   ...competitionRulesShape,
   admins: z.array(z.object({ id: idSchema, displayName: z.string() })),
-  teams: z.array(rosterSchema),
+  teams: z.array(teamSchema),
   weeks: z.array(leagueWeekSchema)
 });
 export type League = z.infer<typeof leagueSchema>;

@@ -20,15 +20,38 @@ const teamMemberSchema = z.object({
   name: playerNameSchema
 });
 
-export const rosterSchema = z.object({
-  id: idOrNewSchema,
-  name: teamNameSchema,
-  members: z
-    .array(teamMemberSchema)
-    .max(MAX_TEAM_MEMBERS, `A team holds at most ${MAX_TEAM_MEMBERS} players`)
-    .default([])
-});
+const TEAM_SIZE_RULE = `A team holds at most ${MAX_TEAM_MEMBERS} players`;
+const membersSchema = z.array(teamMemberSchema).max(MAX_TEAM_MEMBERS, TEAM_SIZE_RULE);
+const memberIdsSchema = z.array(idSchema).max(MAX_TEAM_MEMBERS, TEAM_SIZE_RULE);
+
+export const rosterSchema = z.object({ id: idOrNewSchema, name: teamNameSchema, members: membersSchema });
 export type Roster = z.infer<typeof rosterSchema>;
+
+/** A team as it is sent. One of accounts alone can give `memberIds`, which count only without `members`. */
+export const sentRosterSchema = rosterSchema
+  .extend({ members: membersSchema.optional(), memberIds: memberIdsSchema.default([]) })
+  .transform(({ id, name, members, memberIds }): Roster => ({
+    id,
+    name,
+    members: members ?? memberIds.map((profileId) => ({ id: randomId(), profileId, name: "A player" }))
+  }));
+
+export const teamSchema = rosterSchema.extend({
+  members: z.array(teamMemberSchema),
+  leagueId: idSchema.nullable(),
+  tournamentId: idSchema.nullable(),
+  /** The members who have an account. */
+  memberIds: z.array(idSchema)
+});
+export type Team = z.infer<typeof teamSchema>;
+
+export const toTeam = (roster: Roster, owner: { leagueId: string } | { tournamentId: string }): Team => ({
+  ...roster,
+  leagueId: null,
+  tournamentId: null,
+  ...owner,
+  memberIds: roster.members.flatMap((member) => member.profileId ?? [])
+});
 
 function findRepeat<Item>(items: Item[], keyOf: (item: Item) => string | null) {
   const keys = items.map(keyOf);

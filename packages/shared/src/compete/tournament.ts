@@ -8,7 +8,7 @@ import {
   teamNameSchema,
   type GameRules
 } from "../session/index.ts";
-import { rosterSchema } from "./team.ts";
+import { sentRosterSchema, teamSchema } from "./team.ts";
 
 export const MIN_TOURNAMENT_TEAMS = 4;
 export const SLOT_MINUTES = { min: 5, max: 180 };
@@ -47,7 +47,7 @@ export const competitionRulesShape = {
 export const newTournamentSchema = tournamentPlanSchema.extend({
   id: idOrNewSchema,
   name: typedText("The tournament's name", 1, 60),
-  teams: teamsOf(rosterSchema),
+  teams: teamsOf(sentRosterSchema),
   ...competitionRulesShape
 });
 export type NewTournament = z.infer<typeof newTournamentSchema>;
@@ -63,6 +63,8 @@ export const tournamentSchema = z.object({
   status: z.enum(["published", "finished", "cancelled"])
 });
 export type Tournament = z.infer<typeof tournamentSchema>;
+
+export const tournamentDetailSchema = tournamentSchema.extend({ teams: z.array(teamSchema) });
 
 export const scheduledMatchSchema = z.object({
   /** From 1, in order of play. */

@@ -7,7 +7,6 @@ import { nearSchema, venueSchema } from "../venues/index.ts";
 const CAPACITY_RULE = `Capacity is a whole number from 1 to ${MAX_SESSION_PLAYERS}`;
 
 const eventFields = {
-  sessionId: idSchema,
   title: typedText("The title", 1, 80),
   venueId: idSchema.nullable().default(null),
   startsAt: instantSchema,
@@ -15,12 +14,16 @@ const eventFields = {
   visibility: z.enum(["public", "code"]).default("code")
 };
 
-export const eventDraftSchema = z
+/** What a host can change after posting. */
+export const eventDetailsSchema = z
   .object(eventFields)
   .refine((draft) => draft.visibility === "code" || draft.venueId !== null, {
     error: "A public event needs a venue",
     path: ["venueId"]
   });
+export type EventDetails = z.infer<typeof eventDetailsSchema>;
+
+export const eventDraftSchema = eventDetailsSchema.safeExtend({ sessionId: idSchema });
 export type EventDraft = z.infer<typeof eventDraftSchema>;
 
 export const entryStateSchema = z.enum(["joined", "checked_in", "left", "no_show"]);
@@ -29,6 +32,7 @@ export type EntryState = z.infer<typeof entryStateSchema>;
 export const postedEventSchema = z.object({
   ...eventFields,
   id: idSchema,
+  sessionId: idSchema,
   code: z.string(),
   status: z.enum(["open", "full", "live", "closed"]),
   format: sessionSettingsSchema.shape.format,

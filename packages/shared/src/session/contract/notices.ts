@@ -5,7 +5,7 @@ import { idSchema, instantSchema } from "../../common/index.ts";
 /** Its text names nobody, so that a deleted account leaves no trace in other people's notices. */
 export const noticeSchema = z.object({
   id: idSchema,
-  kind: z.enum(["next_court", "score_conflict", "round_conflict", "handover"]),
+  kind: z.enum(["next_court", "score_conflict", "round_conflict", "handover", "event_change"]),
   sessionId: idSchema.nullable(),
   title: z.string(),
   body: z.string(),

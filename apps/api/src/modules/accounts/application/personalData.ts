@@ -36,6 +36,10 @@ export async function gatherAllData(deps: Deps, profileId: string): Promise<Reco
   return Object.assign({ exportedAt: deps.now().toISOString() }, ...sections);
 }
 
+export const readAccountStanding = async (deps: Deps, profileId: string) => ({
+  exists: Boolean(await deps.stores.profiles.find(profileId))
+});
+
 /** All or nothing. Features let go in the reverse of the order in which they build on each other. */
 function eraseEverywhere(deps: Deps, profileId: string, successors: Record<string, string>) {
   return deps.transaction(async (tx) => {

@@ -1,7 +1,19 @@
-import { accountDeletionSchema, dutySchema, pageOf, wholePage } from "@pickleball/shared";
+import {
+  accountDeletionSchema,
+  accountStandingSchema,
+  dutySchema,
+  idParams,
+  pageOf,
+  wholePage
+} from "@pickleball/shared";
 
 import { defineRoute } from "../../../http/route.ts";
-import { deleteAccount, gatherAllData, listAllDuties } from "../application/personalData.ts";
+import {
+  deleteAccount,
+  gatherAllData,
+  listAllDuties,
+  readAccountStanding
+} from "../application/personalData.ts";
 
 export const personalDataRoutes = [
   defineRoute({
@@ -27,5 +39,15 @@ export const personalDataRoutes = [
     access: "signedIn",
     body: accountDeletionSchema,
     handle: ({ deps, viewerId, body }) => deleteAccount(deps, viewerId, body.successors)
+  }),
+  defineRoute({
+    method: "GET",
+    path: "/auth/accounts/:id",
+    summary: "Tell a signed-out phone whether an account whose data it holds still exists",
+    access: "anyone",
+    params: idParams,
+    response: accountStandingSchema,
+    limits: [{ name: "account-standing", max: 1000, perSeconds: 15 * 60 }],
+    handle: ({ deps, params }) => readAccountStanding(deps, params.id)
   })
 ];

@@ -14,9 +14,7 @@ import {
 import type { Deps } from "../../../deps.ts";
 import { runSessionCommand } from "../../sessions/application/runCommands.ts";
 import { hasRoom, type EventRecord } from "../domain/eventRecord.ts";
-import { announceEvent, lockEvent, requireEvent } from "./events.ts";
-
-const hostsOnly = () => new Refusal("forbidden", "Only the host can do that");
+import { announceEvent, hostsOnly, lockEvent, requireEvent } from "./events.ts";
 
 async function requireEntry(deps: Deps, eventId: string, profileId: string) {
   const entry = await deps.stores.eventEntries.find(eventId, profileId);

@@ -11,7 +11,9 @@ import {
   Refusal,
   toSpectatorView,
   UNKNOWN_EVENT_CODE,
-  type EventDraft
+  type EventDetails,
+  type EventDraft,
+  type SessionFormat
 } from "@pickleball/shared";
 
 import type { Deps } from "../../../deps.ts";
@@ -19,6 +21,8 @@ import { readHostedSession } from "../../sessions/application/access.ts";
 import { toPostedEvent } from "../domain/eventRecord.ts";
 
 export const viewAs = (deps: Deps, viewerId: string) => ({ viewerId, now: deps.now().toISOString() });
+
+export const hostsOnly = () => new Refusal("forbidden", "Only the host can do that");
 
 const unknownEvent = () => new Refusal("not_found", UNKNOWN_EVENT_CODE);
 
@@ -59,8 +63,25 @@ export async function readEventPlay(deps: Deps, viewerId: string, id: string) {
   return toSpectatorView(session);
 }
 
+export async function checkDetails(
+  deps: Deps,
+  format: SessionFormat,
+  details: EventDetails,
+  before?: EventDetails
+) {
+  const { capacity, startsAt, venueId } = details;
+  const limit = findPlayerLimit(format, capacity);
+  if (limit) throw new Refusal("invalid", limit, "player_limit");
+  const start = Date.parse(startsAt);
+  const isKept = before && start === Date.parse(before.startsAt);
+  if (!isKept && start + EVENT_GRACE_HOURS * 3_600_000 <= deps.now().getTime()) {
+    throw new Refusal("invalid", "That start time has passed");
+  }
+  if (venueId && !(await deps.stores.venues.find(venueId))) throw new Refusal("invalid", "No such venue");
+}
+
 export function postEvent(deps: Deps, viewerId: string, draft: EventDraft) {
-  const { sessionId, venueId } = draft;
+  const { sessionId } = draft;
   return deps.transaction(async (tx) => {
     await tx.stores.sessions.lock(sessionId);
     const session = await readHostedSession(tx, sessionId, viewerId);
@@ -74,12 +95,7 @@ export function postEvent(deps: Deps, viewerId: string, draft: EventDraft) {
         `This session is already posted, with the code ${posted.code}`,
         "already_posted"
       );
-    const limit = findPlayerLimit(session.format, draft.capacity);
-    if (limit) throw new Refusal("invalid", limit, "player_limit");
-    if (Date.parse(draft.startsAt) + EVENT_GRACE_HOURS * 3_600_000 <= tx.now().getTime()) {
-      throw new Refusal("invalid", "That start time has passed");
-    }
-    if (venueId && !(await tx.stores.venues.find(venueId))) throw new Refusal("invalid", "No such venue");
+    await checkDetails(tx, session.format, draft);
 
     const id = randomUUID();
     let isAdded = false;

@@ -1,6 +1,7 @@
 import { holdsPlace, rankSession, type Session } from "@pickleball/shared";
 
 import type { Deps } from "../../../deps.ts";
+import { tellEntrants } from "./changeEvent.ts";
 import { announceEvent } from "./events.ts";
 
 const isPresent = ({ players }: Session, profileId: string) =>
@@ -26,8 +27,12 @@ export async function followSession(tx: Deps, before: Session, after: Session) {
       );
     }
     // The title was typed by a host whose account is now deleted.
-    if (before.hostId && !after.hostId) await tx.stores.events.rename(eventId, "Past event");
+    if (before.hostId && !after.hostId) await tx.stores.events.change(eventId, { title: "Past event" });
     const holderIds = entries.filter((entry) => holdsPlace(entry.state)).map((entry) => entry.profileId);
+    if (before.status !== "cancelled" && after.status === "cancelled") {
+      const others = holderIds.filter((id) => id !== before.hostId);
+      await tellEntrants(tx, others, "Event cancelled", "The host has called off an event that you joined.");
+    }
     const isNews = before.status !== after.status || before.hostId !== after.hostId;
     announceEvent(tx, eventId, isNews ? holderIds.concat(after.hostId ?? []) : []);
   }

@@ -1,5 +1,6 @@
 import {
   entryStateSchema,
+  eventDetailsSchema,
   eventDraftSchema,
   eventEntrySchema,
   eventListQuery,
@@ -12,6 +13,7 @@ import {
 import * as z from "zod";
 
 import { defineRoute } from "../../../http/route.ts";
+import { changeEvent } from "../application/changeEvent.ts";
 import { joinEvent, listEventEntries, setEntryState } from "../application/entries.ts";
 import { postEvent, readEvent, readEventPlay } from "../application/events.ts";
 import { listEvents } from "../application/lists.ts";
@@ -52,6 +54,17 @@ export const eventRoutes = [
       { ...guesses, name: "event-code-client", max: 500, by: ({ request }) => request.ip }
     ],
     handle: ({ deps, viewerId, params }) => readEvent(deps, viewerId, params.code)
+  }),
+  defineRoute({
+    method: "PUT",
+    path: "/events/:id",
+    summary: "Replace the title, venue, start, capacity and visibility of an event that I host",
+    access: "signedIn",
+    params: idParams,
+    body: eventDetailsSchema,
+    response: postedEventSchema,
+    limits: [{ name: "event-change", max: 60, perSeconds: 3600 }],
+    handle: ({ deps, viewerId, params, body }) => changeEvent(deps, viewerId, params.id, body)
   }),
   defineRoute({
     method: "GET",

@@ -1,6 +1,7 @@
 import {
   EVENT_GRACE_HOURS,
   type EntryState,
+  type EventDetails,
   type EventDraft,
   type SessionFormat,
   type SessionPlayer
@@ -111,8 +112,8 @@ export function createEventStore(db: Db) {
       );
     },
 
-    async rename(id: string, title: string) {
-      await db.update(events).set({ title }).where(eq(events.id, id));
+    async change(id: string, details: Partial<EventDetails>) {
+      await db.update(events).set(details).where(eq(events.id, id));
     }
   };
 }

@@ -1,4 +1,4 @@
-import { leagueTopic, personTopic, Refusal, sessionTopic, type League } from "@pickleball/shared";
+import { leagueTopic, personTopic, Refusal, sessionTopic, toTeam, type League } from "@pickleball/shared";
 
 import type { Deps } from "../../../deps.ts";
 import { saveSession } from "../../sessions/application/saveSession.ts";
@@ -23,10 +23,10 @@ export async function presentLeague(deps: Deps, league: StoredLeague): Promise<L
   return {
     ...league,
     admins: league.adminIds.map((id) => ({ id, displayName: names.get(id) ?? "" })),
-    teams: league.teams.map((team) => ({
-      ...team,
-      members: team.members.map((it) => ({ ...it, name: names.get(it.profileId) || it.name }))
-    })),
+    teams: league.teams.map((team) => {
+      const members = team.members.map((it) => ({ ...it, name: names.get(it.profileId) || it.name }));
+      return toTeam({ ...team, members }, { leagueId: league.id });
+    }),
     weeks: weeks.map(({ plannedAt: _planned, ...week }) => week)
   };
 }

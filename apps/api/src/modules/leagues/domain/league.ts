@@ -1,6 +1,6 @@
-import type { League } from "@pickleball/shared";
+import type { League, Roster } from "@pickleball/shared";
 
-export type StoredLeague = Omit<League, "admins" | "weeks">;
+export type StoredLeague = Omit<League, "admins" | "weeks" | "teams"> & { teams: Roster[] };
 
 /** The accounts in a league, admins first. */
 export const listPeopleIds = ({ adminIds, teams }: StoredLeague) => [

@@ -6,7 +6,7 @@ import {
   leagueSummarySchema,
   newLeagueSchema,
   pageOf,
-  rosterSchema,
+  sentRosterSchema,
   standingRowSchema
 } from "@pickleball/shared";
 
@@ -75,7 +75,7 @@ export const leagueRoutes = [
     ...oneTeam,
     method: "PUT",
     summary: "Add a team to a league, or change its name and roster",
-    body: rosterSchema.omit({ id: true }),
+    body: sentRosterSchema,
     handle: ({ deps, viewerId, params, body }) =>
       saveTeam(deps, viewerId, params.id, { ...body, id: params.teamId })
   }),

@@ -1,20 +1,22 @@
-import {
-  findRosterClash,
-  Refusal,
-  toTeamSession,
-  type NewTournament,
-  type Tournament
-} from "@pickleball/shared";
+import { findRosterClash, Refusal, toTeam, toTeamSession, type NewTournament } from "@pickleball/shared";
 
 import type { Deps } from "../../../deps.ts";
 import { hostSession } from "../../sessions/application/hostSession.ts";
 
 export const listTournaments = (deps: Deps, viewerId: string) => deps.stores.tournaments.listFor(viewerId);
 
-export async function readTournament(deps: Deps, viewerId: string, id: string): Promise<Tournament> {
+export async function readTournament(deps: Deps, viewerId: string, id: string) {
   const [tournament] = await deps.stores.tournaments.listFor(viewerId, id);
-  if (!tournament) throw new Refusal("not_found", "No such tournament");
-  return tournament;
+  const session = tournament && (await deps.stores.sessions.find(id));
+  if (!tournament || !session) throw new Refusal("not_found", "No such tournament");
+  const teams = session.teams.map((team) => {
+    const members = session.players.filter((player) => player.teamId === team.id);
+    return toTeam(
+      { ...team, members: members.map(({ id, profileId, name }) => ({ id, profileId, name })) },
+      { tournamentId: id }
+    );
+  });
+  return { ...tournament, teams };
 }
 
 /** Sent again with the same id, it gives the tournament that is there. */

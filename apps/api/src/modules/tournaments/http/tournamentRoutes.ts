@@ -3,6 +3,7 @@ import {
   newTournamentSchema,
   pageOf,
   scheduleTournament,
+  tournamentDetailSchema,
   tournamentPlanSchema,
   tournamentScheduleSchema,
   tournamentSchema,
@@ -28,7 +29,7 @@ export const tournamentRoutes = [
     summary: "Publish a tournament, as a session that is ready to start",
     access: "signedIn",
     body: newTournamentSchema,
-    response: tournamentSchema,
+    response: tournamentDetailSchema,
     status: 201,
     limits: [{ name: "tournament-add", max: 60, perSeconds: 24 * 3600 }],
     handle: async ({ deps, viewerId, body }) => publishTournament(deps, viewerId, body)
@@ -47,7 +48,7 @@ export const tournamentRoutes = [
     summary: "Read a tournament",
     access: "signedIn",
     params: idParams,
-    response: tournamentSchema,
+    response: tournamentDetailSchema,
     handle: ({ deps, viewerId, params }) => readTournament(deps, viewerId, params.id)
   })
 ];
