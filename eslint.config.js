@@ -59,6 +59,12 @@ export default tseslint.config(
     }
   },
   {
+    // Expo's tools load these as CommonJS.
+    files: ["apps/mobile/config/*.cjs", "apps/mobile/react-native.config.js"],
+    languageOptions: { globals: { require: "readonly", __dirname: "readonly" } },
+    rules: { "@typescript-eslint/no-require-imports": "off" }
+  },
+  {
     files: ["apps/api/src/**/*.ts", "packages/shared/src/**/*.ts"],
     plugins: { boundaries },
     settings: { "boundaries/elements": layers, "boundaries/root-path": import.meta.dirname },

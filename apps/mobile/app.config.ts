@@ -1,60 +1,98 @@
 import type { ExpoConfig } from "expo/config";
 
+import { readBuildSettings } from "./config/buildSettings.cjs";
+import { describePrivacy } from "./config/privacyManifest.cjs";
+import unusedPermissions from "./config/unusedPermissions.json";
+import { version } from "./package.json";
+
 const SLATE = "#0f172a";
-const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
-const { GOOGLE_SERVICES_JSON, GOOGLE_SERVICES_PLIST, SERVER_URL = "" } = process.env;
-// Firebase's plugins fail without its service files.
-const hasFirebase = Boolean(GOOGLE_SERVICES_JSON && GOOGLE_SERVICES_PLIST);
-const passkeySites = SERVER_URL.startsWith("https://")
-  ? [`webcredentials:${new URL(SERVER_URL).hostname}`]
-  : [];
+const LINKED_PAGES = ["/event/", "/watch/"];
+
+const { appId, appleTeamId, buildNumber, server, firebase, mapsKeys } = readBuildSettings();
+const sites = server?.protocol === "https:" ? [server.hostname] : [];
+
+// Google's map is a static library, so Firebase must come from CocoaPods: its Swift package is dynamic only.
+const firebaseLinking = { useFrameworks: "static", forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"] };
+const firebasePlugins: ExpoConfig["plugins"] = [
+  ["@react-native-firebase/app", { ios: { disableSPM: true } }],
+  "@react-native-firebase/crashlytics"
+];
 
 const config: ExpoConfig = {
   name: "Pickleball Organizer",
   slug: "pickleball-organizer",
-  version: "0.1.0",
+  version,
   scheme: "pickleball",
   icon: "./assets/icon.png",
   userInterfaceStyle: "automatic",
   ios: {
-    bundleIdentifier: "org.pickleballorganizer.app",
+    bundleIdentifier: appId,
+    appleTeamId,
+    buildNumber: String(buildNumber),
     supportsTablet: true,
-    associatedDomains: passkeySites,
-    googleServicesFile: GOOGLE_SERVICES_PLIST
+    associatedDomains: sites.flatMap((site) => [`applinks:${site}`, `webcredentials:${site}`]),
+    config: { usesNonExemptEncryption: false },
+    privacyManifests: describePrivacy(firebase !== null),
+    googleServicesFile: firebase?.ios
   },
   android: {
-    package: "org.pickleballorganizer.app",
-    googleServicesFile: GOOGLE_SERVICES_JSON,
-    adaptiveIcon: { foregroundImage: "./assets/mark.png", backgroundColor: SLATE }
+    package: appId,
+    versionCode: buildNumber,
+    // A restored outbox would replay old scores, and the token can't be read on another phone.
+    allowBackup: false,
+    blockedPermissions: unusedPermissions,
+    intentFilters: sites.map((host) => ({
+      action: "VIEW",
+      autoVerify: true,
+      category: ["BROWSABLE", "DEFAULT"],
+      data: LINKED_PAGES.map((pathPrefix) => ({ scheme: "https", host, pathPrefix }))
+    })),
+    googleServicesFile: firebase?.android,
+    adaptiveIcon: {
+      foregroundImage: "./assets/mark.png",
+      monochromeImage: "./assets/mark.png",
+      backgroundColor: SLATE
+    }
   },
   web: { output: "single", favicon: "./assets/icon.png" },
   plugins: [
+    // The first plugins edit the projects last. Scenes take away the line that Firebase's plugin looks for.
+    "./config/withProjectEdits.cjs",
+    ["expo-build-properties", { ios: { enableSceneSupport: true, ...(firebase && firebaseLinking) } }],
+    ...(firebase ? firebasePlugins : []),
     // Pages are not loaded on demand: a host who loses the signal must still be able to open every one.
     ["expo-router", { sitemap: false }],
     ["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 200, backgroundColor: SLATE }],
-    ["react-native-maps", { androidGoogleMapsApiKey: mapsKey, iosGoogleMapsApiKey: mapsKey }],
+    ["expo-notifications", { icon: "./assets/notification.png", color: "#4d7c0f" }],
+    ["react-native-maps", { androidGoogleMapsApiKey: mapsKeys.android, iosGoogleMapsApiKey: mapsKeys.ios }],
     [
       "expo-location",
       {
-        locationWhenInUsePermission: "Your location finds the courts and events closest to you.",
+        locationWhenInUsePermission:
+          "Your location finds the courts and events closest to you, and places a venue that you add.",
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false
+        // The library links Core Motion, and App Store Connect refuses an upload that does so without this.
+        motionUsagePermission: "The app never reads your motion or fitness activity."
       }
     ],
     [
       "expo-speech-recognition",
       {
-        microphonePermission: "To hear the score while you hold the mic button.",
-        speechRecognitionPermission: "To turn the score that you say into numbers."
+        microphonePermission: "The microphone hears the score while you hold the mic button.",
+        speechRecognitionPermission: "Speech recognition turns the score that you say into numbers."
       }
     ],
-    ["expo-image-picker", { photosPermission: "To choose your profile photo." }],
-    ...(hasFirebase ? ["@react-native-firebase/app", "@react-native-firebase/crashlytics"] : []),
+    // `microphonePermission: false` on either of these would take the microphone from voice scoring too.
+    ["expo-image-picker", { photosPermission: "The photo that you choose becomes your profile photo." }],
     ["expo-camera", { cameraPermission: "The camera scans an event's QR code." }],
     ["expo-secure-store", { faceIDPermission: false }]
   ],
-  extra: { serverUrl: SERVER_URL, hasFirebase, hasMapsKey: Boolean(mapsKey) }
+  extra: {
+    serverUrl: server?.origin ?? "",
+    hasFirebase: firebase !== null,
+    hasMapsKey: { android: Boolean(mapsKeys.android), ios: Boolean(mapsKeys.ios) }
+  }
 };
 
 export default config;

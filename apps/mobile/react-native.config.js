@@ -1,9 +1,9 @@
-// Firebase's build steps fail without its service files, so it is linked only when they are given.
-const hasFirebase = process.env.GOOGLE_SERVICES_JSON && process.env.GOOGLE_SERVICES_PLIST;
+const { findFirebaseFiles } = require("./config/buildSettings.cjs");
+
 const unlinked = { platforms: { ios: null, android: null } };
 
 module.exports = {
-  dependencies: hasFirebase
+  dependencies: findFirebaseFiles()
     ? {}
     : { "@react-native-firebase/app": unlinked, "@react-native-firebase/crashlytics": unlinked }
 };

@@ -19,7 +19,11 @@ export function findRelyingParty(settings: Settings, listeningPort: number | und
 
 export function describeAppleApp({ IOS_APP_ID }: Settings) {
   if (!IOS_APP_ID) throw new Refusal("not_found", "This server has no iOS app");
-  return { webcredentials: { apps: [IOS_APP_ID] } };
+  const components = [{ "/": "/event/*" }, { "/": "/watch/*" }];
+  return {
+    applinks: { details: [{ appIDs: [IOS_APP_ID], components }] },
+    webcredentials: { apps: [IOS_APP_ID] }
+  };
 }
 
 export function describeAndroidApp({ ANDROID_PACKAGE, ANDROID_CERT_SHA256 }: Settings) {

@@ -1,5 +1,6 @@
 import Constants from "expo-constants";
 import { useEffect, useRef } from "react";
+import { Platform } from "react-native";
 import NativeMap, { Marker, PROVIDER_GOOGLE } from "react-native-maps";
 
 import { labelMarker, type CanvasProps } from "./canvas";
@@ -63,4 +64,6 @@ function GoogleCanvas({ view, map, origin, chosenId, onMove, onPressMarker }: Ca
 }
 
 /** Google's map crashes an app that was built without a key. */
-export const MapCanvas = Constants.expoConfig?.extra?.hasMapsKey ? GoogleCanvas : OutlineCanvas;
+export const MapCanvas = Constants.expoConfig?.extra?.hasMapsKey?.[Platform.OS]
+  ? GoogleCanvas
+  : OutlineCanvas;
