@@ -25,8 +25,15 @@ export const launchChromium = (args = []) =>
 /** Passkeys need a host name. */
 export const webUrlOf = (server) => server.url.replace("127.0.0.1", "localhost");
 
-/** A phone-sized page, signed in as `person` if one is given. `options` go to Playwright's context. */
-export async function openPhone(browser, server, { person = undefined, path = "/", ...options } = {}) {
+/**
+ * A phone-sized page, signed in as `person` if one is given. `fontScale` sets the browser's font size,
+ * which the app follows as it does a phone's. Other `options` go to Playwright's context.
+ */
+export async function openPhone(
+  browser,
+  server,
+  { person = undefined, path = "/", fontScale = 1, ...options } = {}
+) {
   const origin = webUrlOf(server);
   const localStorage = person
     ? [
@@ -44,6 +51,10 @@ export async function openPhone(browser, server, { person = undefined, path = "/
   });
   context.setDefaultTimeout(30_000);
   const page = await context.newPage();
+  if (fontScale !== 1) {
+    const devTools = await context.newCDPSession(page);
+    await devTools.send("Page.setFontSizes", { fontSizes: { standard: Math.round(16 * fontScale) } });
+  }
   const faults = [];
   page.on("pageerror", (error) => faults.push(error.stack));
 

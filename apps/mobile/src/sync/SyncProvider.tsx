@@ -4,8 +4,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { router } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
 import { AppState } from "react-native";
-import Toast from "react-native-toast-message";
 import { useStore } from "react-redux";
+
+import { toastNews } from "@/components/ui/Toasts";
 
 import { askToNotify, onNotificationOpened, raiseNotification } from "../platform/notifications";
 import { connectSync, type ConnectedSync } from "./connectSync";
@@ -46,7 +47,7 @@ export function SyncProvider({ profileId, children }: SyncProviderProps) {
         askPermission: askToNotify,
         raise: raiseNotification
       });
-      client.notifier.onReceive(({ title, body }) => Toast.show({ type: "info", text1: title, text2: body }));
+      client.notifier.onReceive(({ title, body }) => toastNews(`${title}\n${body}`));
       const appState = AppState.addEventListener("change", (state) => {
         void (state === "active" ? client.refresh() : ledger.save());
       });

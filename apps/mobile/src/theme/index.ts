@@ -37,12 +37,15 @@ const light: Palette = {
 
 export const usePalette = () => (useColorScheme() === "dark" ? dark : light);
 
-export type Tone = "text" | "muted" | "accentText" | "onAccent" | "danger" | "next" | "done";
+export type Tone = "text" | "muted" | "accentText" | "onAccent" | "danger" | "next" | "done" | "background";
 
 export const corner = { small: 6, medium: 10, large: 16, round: 999 };
 export const target = { primary: 56, other: 48 };
 export const PAGE_PADDING = 16;
 export const PAGE_WIDTH = 680;
+export const WIDE_PAGE_WIDTH = 1120;
+export const TAB_BAR_HEIGHT = 60;
+export const MOST_FONT_SCALE = 2;
 
 export const font = { regular: "Barlow-Medium", bold: "Barlow-Bold" };
 

@@ -1,7 +1,7 @@
 import { findPlayerLimit, readPastedPlayers } from "@pickleball/shared";
 import { useImperativeHandle, useState, type Ref } from "react";
 
-import { Button, Chip, Column, Field, ListRow, Row, RowGroup, Section } from "@/components/ui";
+import { Button, Chip, Column, Field, ListRow, Row, RowGroup, Section, Unsaved } from "@/components/ui";
 import { useSuggestions } from "@/hooks/setup/useSuggestions";
 import { newId } from "@/platform/newId";
 
@@ -76,6 +76,7 @@ export function PlayerPicker({ players, onChange, findLimit = findSessionLimit, 
 
   return (
     <Column>
+      <Unsaved when={(typed + pasted).trim() !== ""} />
       <Field
         label="Player name"
         placeholder="A guest, or search members"

@@ -3,7 +3,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName } from "@/components/ui";
 import { showUnread, useChats } from "@/hooks/chat/useChats";
-import { font, usePalette } from "@/theme";
+import { font, TAB_BAR_HEIGHT, usePalette } from "@/theme";
+import { useRoom } from "@/theme/useRoom";
 
 const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: "index", title: "Home", icon: "home" },
@@ -17,16 +18,28 @@ export function MainTabs() {
   const palette = usePalette();
   const { unread } = useChats();
   const { bottom } = useSafeAreaInsets();
+  const { isTablet } = useRoom();
   return (
     <Tabs
       screenOptions={{
         headerShown: false,
         sceneStyle: { backgroundColor: palette.background },
-        tabBarActiveTintColor: palette.accentText,
+        tabBarActiveTintColor: isTablet ? palette.text : palette.accentText,
         tabBarInactiveTintColor: palette.muted,
         tabBarBadgeStyle: { backgroundColor: palette.accent, color: palette.onAccent, fontFamily: font.bold },
         tabBarLabelStyle: { fontFamily: font.bold, fontSize: 12, lineHeight: 16 },
-        tabBarStyle: { height: 60 + bottom, backgroundColor: palette.card, borderColor: palette.border }
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: "below-icon",
+        tabBarStyle: {
+          backgroundColor: palette.card,
+          borderColor: palette.border,
+          ...(!isTablet && { height: TAB_BAR_HEIGHT + bottom })
+        },
+        ...(isTablet && {
+          tabBarPosition: "left",
+          tabBarVariant: "material",
+          tabBarActiveBackgroundColor: palette.accentWash
+        })
       }}
     >
       {TABS.map(({ name, title, icon }) => (

@@ -37,7 +37,7 @@ export function DateTimeField({ label, value, error, onChange }: DateTimeFieldPr
           color: palette.text,
           colorScheme: useColorScheme() === "dark" ? "dark" : "light",
           fontFamily: font.regular,
-          fontSize: 17
+          fontSize: "min(1.0625rem, 24px)"
         }}
       />
       <Note tone="danger" text={error} />

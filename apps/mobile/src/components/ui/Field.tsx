@@ -1,7 +1,8 @@
 import type { ReactNode, Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
-import { corner, font, target, usePalette } from "@/theme";
+import { corner, font, MOST_FONT_SCALE, target, usePalette } from "@/theme";
+import { scaleText } from "@/theme/fontScale";
 
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
@@ -29,24 +30,27 @@ export function Field({ label, hideLabel, hint, error, trailing, style, ...rest 
         <TextInput
           aria-label={label}
           placeholderTextColor={palette.muted}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MOST_FONT_SCALE}
           textAlignVertical={rest.multiline ? "top" : "center"}
-          style={[
-            {
-              flex: 1,
-              minWidth: 0,
-              minHeight: target.other,
-              padding: 12,
-              borderWidth: 1,
-              borderRadius: corner.medium,
-              borderColor: error ? palette.danger : palette.border,
-              backgroundColor: palette.card,
-              color: palette.text,
-              fontFamily: font.regular,
-              fontSize: 17
-            },
-            style
-          ]}
+          style={scaleText(
+            [
+              {
+                flex: 1,
+                minWidth: 0,
+                minHeight: target.other,
+                padding: 12,
+                borderWidth: 1,
+                borderRadius: corner.medium,
+                borderColor: error ? palette.danger : palette.border,
+                backgroundColor: palette.card,
+                color: palette.text,
+                fontFamily: font.regular,
+                fontSize: 17
+              },
+              style
+            ],
+            MOST_FONT_SCALE
+          )}
           {...rest}
         />
         {trailing}

@@ -1,20 +1,26 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { StatusBanners } from "@/components/shell/StatusBanners";
-import { PAGE_PADDING, PAGE_WIDTH, target, usePalette } from "@/theme";
+import { useSystemBack } from "@/platform/useSystemBack";
+import { PAGE_PADDING, PAGE_WIDTH, TAB_BAR_HEIGHT, target, usePalette, WIDE_PAGE_WIDTH } from "@/theme";
+import { useRoom } from "@/theme/useRoom";
 
 import { IconButton } from "./Button";
 import { Column, Row } from "./Layout";
+import { ConfirmSheet } from "./Sheet";
 import { Text } from "./Text";
+import { ToastFloor } from "./Toasts";
+import { UnsavedCount, useLeaving } from "./Unsaved";
 
 export interface ScreenProps {
   title: string;
   subtitle?: string;
   /** A tab has no Back and sits on the tab bar. A root has no Back either. */
   place?: "pushed" | "tab" | "root";
+  /** For a step within the screen: every Back, the system's too, calls it instead of leaving. */
   onBack?: () => void;
   /** IconButtons beside the title. */
   actions?: ReactNode;
@@ -24,6 +30,8 @@ export interface ScreenProps {
   footer?: ReactNode;
   /** False when the body is a list or a map that scrolls by itself. It then gets no padding. */
   scrolls?: boolean;
+  /** Takes the width of a tablet, for a body in Columns. */
+  wide?: boolean;
   maxWidth?: number;
   children?: ReactNode;
 }
@@ -31,67 +39,96 @@ export interface ScreenProps {
 /** A page that was opened by its link has nothing to go back to. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace("/"));
 
+function SystemBack({ onBack }: { onBack(): void }) {
+  useSystemBack(onBack);
+  return null;
+}
+
 export function Screen(props: ScreenProps) {
-  const { title, subtitle, place = "pushed", onBack = goBack, scrolls = true, maxWidth = PAGE_WIDTH } = props;
+  const { title, subtitle, place = "pushed", scrolls = true } = props;
+  const { isTablet, fitsTwoColumns } = useRoom();
+  const { maxWidth = props.wide && fitsTwoColumns ? WIDE_PAGE_WIDTH : PAGE_WIDTH } = props;
   const palette = usePalette();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const page = { width: "100%", maxWidth, alignSelf: "center" } as const;
   const hasBack = place === "pushed";
+  const isOnTabBar = place === "tab" && !isTablet;
+  const leaving = useLeaving(goBack);
+  const onBack = props.onBack ?? leaving.tryToLeave;
+  const [footerHeight, setFooterHeight] = useState(0);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.background }}>
-      <View
-        style={{
-          flex: 1,
-          paddingTop: top,
-          paddingLeft: left,
-          paddingRight: right,
-          paddingBottom: place === "tab" ? 0 : bottom
-        }}
-      >
-        <StatusBanners />
-        <View style={page}>
-          <Row
-            gap={0}
-            style={{ minHeight: target.primary + 8, padding: 4, paddingLeft: hasBack ? 4 : PAGE_PADDING }}
-          >
-            {hasBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
-            <Column gap={0} grow>
-              <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-                {title}
-              </Text>
-              {subtitle ? (
-                <Text variant="small" tone="muted" numberOfLines={2}>
-                  {subtitle}
+    <UnsavedCount value={leaving.count}>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.background }}>
+        <View
+          style={{
+            flex: 1,
+            paddingTop: top + (isTablet ? 12 : 0),
+            paddingLeft: left,
+            paddingRight: right,
+            paddingBottom: isOnTabBar ? 0 : bottom
+          }}
+        >
+          <StatusBanners />
+          <View style={page}>
+            <Row
+              gap={0}
+              style={{ minHeight: target.primary + 8, padding: 4, paddingLeft: hasBack ? 4 : PAGE_PADDING }}
+            >
+              {hasBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
+              <Column gap={0} grow>
+                <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+                  {title}
                 </Text>
-              ) : null}
-            </Column>
-            {props.actions}
-          </Row>
-          {props.pinned}
-        </View>
-        {scrolls ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              page,
-              { gap: 16, padding: PAGE_PADDING, paddingTop: props.pinned ? 16 : 4 }
-            ]}
-          >
-            {props.children}
-          </ScrollView>
-        ) : (
-          <View style={[page, { flex: 1 }]}>{props.children}</View>
-        )}
-        {props.footer ? (
-          <View style={{ borderTopWidth: 1, borderColor: palette.border }}>
-            <Column gap={8} style={[page, { paddingHorizontal: PAGE_PADDING, paddingVertical: 12 }]}>
-              {props.footer}
-            </Column>
+                {subtitle ? (
+                  <Text variant="small" tone="muted" numberOfLines={2}>
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </Column>
+              {props.actions}
+            </Row>
+            {props.pinned}
           </View>
-        ) : null}
-      </View>
-    </KeyboardAvoidingView>
+          {scrolls ? (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[
+                page,
+                { gap: 16, padding: PAGE_PADDING, paddingTop: props.pinned ? 16 : 4 }
+              ]}
+            >
+              {props.children}
+            </ScrollView>
+          ) : (
+            <View style={[page, { flex: 1 }]}>{props.children}</View>
+          )}
+          {props.footer ? (
+            <View
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+              style={{ borderTopWidth: 1, borderColor: palette.border }}
+            >
+              <Column
+                gap={8}
+                style={[
+                  page,
+                  {
+                    maxWidth: props.maxWidth ?? PAGE_WIDTH,
+                    paddingHorizontal: PAGE_PADDING,
+                    paddingVertical: 12
+                  }
+                ]}
+              >
+                {props.footer}
+              </Column>
+            </View>
+          ) : null}
+        </View>
+      </KeyboardAvoidingView>
+      <ToastFloor height={bottom + (isOnTabBar ? TAB_BAR_HEIGHT : 0) + (props.footer ? footerHeight : 0)} />
+      {hasBack && (props.onBack || leaving.hasUnsaved) && <SystemBack onBack={onBack} />}
+      {leaving.question && <ConfirmSheet {...leaving.question} />}
+    </UnsavedCount>
   );
 }

@@ -1,8 +1,10 @@
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useBackInSheet } from "@/platform/useSystemBack";
 import { corner, PAGE_PADDING, PAGE_WIDTH, usePalette } from "@/theme";
+import { useRoom } from "@/theme/useRoom";
 
 import { Button, IconButton } from "./Button";
 import { Column, Row } from "./Layout";
@@ -10,6 +12,16 @@ import { Note } from "./Note";
 import { SheetPanel } from "./SheetPanel";
 import { Text } from "./Text";
 import { Toasts } from "./Toasts";
+import { UnsavedCount, useLeaving } from "./Unsaved";
+
+/** On a tablet a sheet floats in the middle. */
+const FLOATING = {
+  maxWidth: 520,
+  marginVertical: "auto",
+  paddingBottom: 0,
+  borderWidth: 1,
+  borderRadius: corner.large
+} as const;
 
 interface SheetProps {
   title: string;
@@ -23,6 +35,10 @@ interface SheetProps {
 export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
+  const { isTablet } = useRoom();
+  const { count, tryToLeave, question } = useLeaving(onClose);
+  const [footerHeight, setFooterHeight] = useState(0);
+  useBackInSheet(tryToLeave);
   return (
     <Modal
       transparent
@@ -30,51 +46,67 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
       navigationBarTranslucent
       aria-label={title}
       supportedOrientations={["portrait", "landscape"]}
-      onRequestClose={onClose}
+      onRequestClose={tryToLeave}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: palette.scrim }}>
-        <SheetPanel
-          onClose={onClose}
-          backdrop={
-            <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-          }
-          style={{
-            width: "100%",
-            maxWidth: PAGE_WIDTH,
-            flexShrink: 1,
-            alignSelf: "center",
-            marginTop: top + 24,
-            paddingBottom: bottom,
-            borderTopLeftRadius: corner.large,
-            borderTopRightRadius: corner.large,
-            borderTopWidth: 1,
-            borderColor: palette.border,
-            backgroundColor: palette.background
-          }}
-          header={
-            <Row style={{ padding: 8, paddingLeft: PAGE_PADDING }}>
-              <Text role="heading" aria-level={2} variant="heading" grow>
-                {title}
-              </Text>
-              <IconButton icon="x" label="Close" tone="muted" onPress={onClose} />
-            </Row>
-          }
+      <UnsavedCount value={count}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={{ flex: 1, paddingTop: top + 24, backgroundColor: palette.scrim }}
         >
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={{ gap: 12, padding: PAGE_PADDING, paddingTop: 0 }}
+          <SheetPanel
+            onClose={tryToLeave}
+            backdrop={
+              <Pressable
+                accessible={false}
+                tabIndex={-1}
+                onPress={tryToLeave}
+                style={StyleSheet.absoluteFill}
+              />
+            }
+            style={{
+              width: "100%",
+              maxWidth: PAGE_WIDTH,
+              flexShrink: 1,
+              alignSelf: "center",
+
+              paddingBottom: bottom,
+              borderTopLeftRadius: corner.large,
+              borderTopRightRadius: corner.large,
+              borderTopWidth: 1,
+              borderColor: palette.border,
+              backgroundColor: palette.background,
+              ...(isTablet && FLOATING)
+            }}
+            header={
+              <Row style={{ padding: 8, paddingLeft: PAGE_PADDING }}>
+                <Text role="heading" aria-level={2} variant="heading" grow>
+                  {title}
+                </Text>
+                <IconButton icon="x" label="Close" tone="muted" onPress={tryToLeave} />
+              </Row>
+            }
           >
-            {children}
-          </ScrollView>
-          {footer ? (
-            <Column gap={8} style={{ padding: PAGE_PADDING, paddingTop: 0 }}>
-              {footer}
-            </Column>
-          ) : null}
-        </SheetPanel>
-      </KeyboardAvoidingView>
-      <Toasts />
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={{ gap: 12, padding: PAGE_PADDING, paddingTop: 0 }}
+            >
+              {children}
+            </ScrollView>
+            {footer ? (
+              <Column
+                gap={8}
+                onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+                style={{ padding: PAGE_PADDING, paddingTop: 0 }}
+              >
+                {footer}
+              </Column>
+            ) : null}
+          </SheetPanel>
+        </KeyboardAvoidingView>
+      </UnsavedCount>
+      <Toasts floor={bottom + (footer && !isTablet ? footerHeight : 0)} />
+      {question && <ConfirmSheet {...question} />}
     </Modal>
   );
 }

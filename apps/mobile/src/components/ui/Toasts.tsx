@@ -1,27 +1,97 @@
+import { useIsFocused } from "expo-router";
+import { useEffect, useSyncExternalStore } from "react";
 import { View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast, { type ToastConfig } from "react-native-toast-message";
+import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
 import { explainFailure } from "@/api/failure";
-import { PAGE_WIDTH } from "@/theme";
+import { corner, PAGE_PADDING, usePalette } from "@/theme";
 
-import { Note } from "./Note";
+import { Icon } from "./Icon";
+import { Row } from "./Layout";
+import { Text } from "./Text";
 
-const drawAs = (tone: "done" | "danger" | "muted"): ToastConfig[string] =>
-  function ToastNote({ text1, text2, isVisible }) {
-    return (
-      <View style={{ width: "92%", maxWidth: PAGE_WIDTH }}>
-        {isVisible && <Note tone={tone} text={text2 ? `${text1}\n${text2}` : text1} />}
-      </View>
-    );
-  };
+const ICONS = { success: "check-circle", error: "alert-circle", info: "info" } as const;
+type Kind = keyof typeof ICONS;
 
-const config = { success: drawAs("done"), error: drawAs("danger"), info: drawAs("muted") };
+let latest = { type: "info" as Kind, text1: "", until: 0 };
+let pageFloor = 0;
+const floorWatchers = new Set<() => void>();
 
-export function Toasts() {
-  return <Toast config={config} topOffset={useSafeAreaInsets().top + 8} />;
+function watchFloor(watcher: () => void) {
+  floorWatchers.add(watcher);
+  return () => floorWatchers.delete(watcher);
 }
 
-export const toastDone = (text: string) => Toast.show({ type: "success", text1: text });
-export const toastFailure = (error: unknown) =>
-  Toast.show({ type: "error", text1: explainFailure(error), visibilityTime: 6000 });
+/** Keeps toasts this far above the bottom of the window while its page is in front. */
+export function ToastFloor({ height }: { height: number }) {
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return;
+    pageFloor = height;
+    floorWatchers.forEach((watcher) => watcher());
+  }, [isFocused, height]);
+  return null;
+}
+
+/** In the page's colours reversed, so that it can't be taken for a part of the page. Taps go through it. */
+function ToastNote({
+  type,
+  text1,
+  floor
+}: Pick<ToastConfigParams<unknown>, "type" | "text1"> & { floor?: number }) {
+  const palette = usePalette();
+  const ofPage = useSyncExternalStore(watchFloor, () => pageFloor);
+  return (
+    <View
+      style={{
+        maxWidth: 480,
+        paddingHorizontal: PAGE_PADDING,
+        paddingBottom: floor ?? ofPage,
+        pointerEvents: "none"
+      }}
+    >
+      <Row
+        role={type === "error" ? "alert" : "status"}
+        style={{ padding: 12, borderRadius: corner.medium, backgroundColor: palette.text }}
+      >
+        <Icon name={ICONS[type as Kind]} tone="background" size={18} />
+        <Text tone="background" maxFontSizeMultiplier={1.4}>
+          {text1}
+        </Text>
+      </Row>
+    </View>
+  );
+}
+
+function showLatest() {
+  const { until, ...toast } = latest;
+  if (until > Date.now()) Toast.show({ ...toast, visibilityTime: until - Date.now() });
+}
+
+/** Toasts rise just above the main action. A sheet has its own, with the height of its footer as `floor`. */
+export function Toasts({ floor }: { floor?: number }) {
+  // A toast outlives the sheet that raised it.
+  useEffect(() => {
+    const openedAfter = latest;
+    return () => void (latest !== openedAfter && setTimeout(showLatest));
+  }, []);
+  const draw: ToastConfig[string] = ({ isVisible, type, text1 }) =>
+    isVisible && <ToastNote type={type} text1={text1} floor={floor} />;
+  return (
+    <Toast
+      position="bottom"
+      bottomOffset={8}
+      swipeable={false}
+      config={{ success: draw, error: draw, info: draw }}
+    />
+  );
+}
+
+function toast(type: Kind, text1: string, forMs: number) {
+  latest = { type, text1, until: Date.now() + forMs };
+  showLatest();
+}
+
+export const toastDone = (text: string) => toast("success", text, 3000);
+export const toastNews = (text: string) => toast("info", text, 6000);
+export const toastFailure = (error: unknown) => toast("error", explainFailure(error), 6000);

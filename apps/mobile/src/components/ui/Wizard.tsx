@@ -18,6 +18,7 @@ interface Props {
   busy?: boolean;
   /** Why the step can't be left yet. */
   error?: string | null;
+  /** To the step before. From the first, Back leaves the screen. */
   onBack(): void;
   onNext(): void;
   children: ReactNode;
@@ -53,7 +54,7 @@ export function Wizard({
       key={step}
       title={title}
       subtitle={`${name} · Step ${step} of ${stepCount}`}
-      onBack={onBack}
+      onBack={step > 1 ? onBack : undefined}
       pinned={
         <Row gap={4} style={{ paddingHorizontal: PAGE_PADDING }}>
           {stepLine}

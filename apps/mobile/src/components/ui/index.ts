@@ -18,4 +18,5 @@ export * from "./Text";
 export * from "./Toasts";
 export * from "./Toggle";
 export * from "./Touchable";
+export { Unsaved } from "./Unsaved";
 export * from "./Wizard";

@@ -1,6 +1,7 @@
 import { Refusal, type SessionIntent } from "@pickleball/shared";
 import { useMemo } from "react";
-import Toast from "react-native-toast-message";
+
+import { toastFailure } from "@/components/ui/Toasts";
 
 import { useSyncClient } from "../../sync/SyncContext";
 
@@ -18,7 +19,7 @@ export function useSessionCommands(sessionId: string) {
           return true;
         } catch (error) {
           if (!(error instanceof Refusal)) throw error;
-          Toast.show({ type: "error", text1: error.message });
+          toastFailure(error);
           return false;
         }
       }

@@ -3,7 +3,7 @@ import { useRef, useState } from "react";
 
 import { toNewPlayer, type PickedPlayer } from "@/components/players/pickedPlayer";
 import { PlayerPicker, type PlayerPickerHandle } from "@/components/players/PlayerPicker";
-import { Button, ConfirmSheet, Segments, Sheet, Text } from "@/components/ui";
+import { Button, Segments, Sheet, Text, Unsaved } from "@/components/ui";
 
 import { useLive } from "../LiveContext";
 
@@ -12,7 +12,7 @@ export function AddPlayersSheet() {
   const picker = useRef<PlayerPickerHandle>(null);
   const [picked, setPicked] = useState<PickedPlayer[]>([]);
   const [teamId, setTeamId] = useState(session.teams[0]?.id);
-  const [isLeaving, setIsLeaving] = useState(false);
+
   const presentCount = session.players.filter((player) => player.presence !== "left").length;
 
   function add() {
@@ -23,7 +23,7 @@ export function AddPlayersSheet() {
   return (
     <Sheet
       title="Add players"
-      onClose={() => (picked.length > 0 ? setIsLeaving(true) : close())}
+      onClose={close}
       footer={<Button kind="primary" label="Add to session" onPress={add} />}
     >
       {session.status === "live" && <Text tone="muted">They join from the next round.</Text>}
@@ -42,16 +42,7 @@ export function AddPlayersSheet() {
         present={session.players}
         findLimit={(count) => findPlayerLimit(session.format, presentCount + count)}
       />
-      {isLeaving && (
-        <ConfirmSheet
-          destructive
-          title="Discard these names?"
-          message="They haven't been added to the session."
-          confirmLabel="Discard"
-          onConfirm={close}
-          onClose={() => setIsLeaving(false)}
-        />
-      )}
+      <Unsaved when={picked.length > 0} />
     </Sheet>
   );
 }
