@@ -52,6 +52,7 @@ export function connectSync(ledger: Ledger, link: ServerLink, alerts: DeviceAler
     listUnseen: async () => (await link.call<Page<Notice>>("GET", "/notices")).items,
     markSeen: (ids) => link.call("POST", "/notices/seen", { ids })
   });
+  ledger.whenAdopted(client.flush);
   const refresh = () => Promise.all([client.catchUpAll(), notifier.catchUp()]);
 
   const disconnect = link.onMessage((received) => {

@@ -1,4 +1,5 @@
-import { eraseSync, loadSync, saveSync, type SyncStorage } from "./savedSync";
+import { followOtherTabs } from "./otherTabs";
+import { eraseSync, loadSync, queueKey, saveSync, type SyncStorage } from "./savedSync";
 import { syncChanged, type SyncStore } from "./syncSlice";
 import { EMPTY_SYNC, type SavedSync, type SyncState } from "./syncState";
 
@@ -13,6 +14,9 @@ export async function openLedger(store: SyncStore, storage: SyncStorage, profile
   let writing = Promise.resolve();
   let isOpen = true;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let onAdopted = () => {};
+  const otherTabs = storage.watch && followOtherTabs(storage, profileId, saved);
+  const stopWatching = storage.watch?.(queueKey(profileId), save);
   store.dispatch(syncChanged(state));
 
   function show(next: SyncState) {
@@ -20,16 +24,32 @@ export async function openLedger(store: SyncStore, storage: SyncStorage, profile
     if (isOpen) store.dispatch(syncChanged(state));
   }
 
+  /** Takes in what other tabs have queued, so that a write keeps it. */
+  async function adopt() {
+    const news = await otherTabs?.read();
+    if (!news) return;
+    const before = state;
+    show(news.addTo(state));
+    if (state.outbox !== before.outbox) onAdopted();
+    // Two tabs that write in the same instant miss each other's entries. Each then writes its own again.
+    if (!news.holdsAll(state.outbox)) saved = { ...saved, outbox: [] };
+  }
+
   async function write() {
-    const latest = state;
-    if (SAVED_FIELDS.every((field) => latest[field] === saved[field])) return;
+    let isUnsaved = false;
     try {
-      await saveSync(storage, profileId, saved, latest);
+      if (otherTabs) await adopt();
+      const latest = state;
+      if (SAVED_FIELDS.some((field) => latest[field] !== saved[field])) {
+        otherTabs?.note(latest);
+        await saveSync(storage, profileId, saved, latest);
+      }
       saved = latest;
     } catch {
       // The next change tries again, and the banner says so meanwhile.
+      isUnsaved = true;
     }
-    if (state.isUnsaved !== (saved !== latest)) show({ ...state, isUnsaved: saved !== latest });
+    if (state.isUnsaved !== isUnsaved) show({ ...state, isUnsaved });
   }
 
   function save() {
@@ -51,10 +71,13 @@ export async function openLedger(store: SyncStore, storage: SyncStorage, profile
       else timer ??= setTimeout(save, CACHE_WRITE_DELAY_MS);
     },
     save,
+    /** For sending another tab's entries, since that tab may close first. */
+    whenAdopted: (listener: () => void) => void (onAdopted = listener),
     /** Storage is kept unless `erase` is set, so an expired token loses nothing. */
     async close({ erase = false } = {}) {
       if (isOpen) store.dispatch(syncChanged(EMPTY_SYNC));
       isOpen = false;
+      stopWatching?.();
       await save();
       if (erase) await eraseSync(storage, profileId);
     }

@@ -8,11 +8,13 @@ export interface SyncStorage {
   multiGet(keys: string[]): Promise<readonly (readonly [string, string | null])[]>;
   multiSet(pairs: [string, string][]): Promise<void>;
   multiRemove(keys: string[]): Promise<void>;
+  /** Only where storage is shared, as by a browser's tabs. Says when another has written the key. */
+  watch?(key: string, listener: () => void): () => void;
 }
 
 /** A new format gets a new number, and must read the outbox of the old one. */
 const prefixOf = (profileId: string) => `sync:v1:${profileId}:`;
-const queueKey = (profileId: string) => `${prefixOf(profileId)}queue`;
+export const queueKey = (profileId: string) => `${prefixOf(profileId)}queue`;
 const sessionKey = (profileId: string, id: string) => `${prefixOf(profileId)}session:${id}`;
 
 async function listKeys(storage: SyncStorage, profileId: string) {
@@ -29,14 +31,29 @@ async function readSession(storage: SyncStorage, key: string): Promise<Session[]
   }
 }
 
-export async function loadSync(storage: SyncStorage, profileId: string): Promise<SavedSync> {
+export async function loadSessions(storage: SyncStorage, profileId: string, ids: string[]) {
+  const keys = [...new Set(ids)].map((id) => sessionKey(profileId, id));
+  return (await Promise.all(keys.map((key) => readSession(storage, key)))).flat();
+}
+
+export type SavedQueue = Omit<SavedSync, "confirmed"> & { sessionIds: string[] };
+
+export async function loadQueue(storage: SyncStorage, profileId: string): Promise<SavedQueue | null> {
   const [row] = await storage.multiGet([queueKey(profileId)]);
-  if (!row?.[1]) return EMPTY_SYNC;
-  const { sessionIds, ...queue }: Omit<SavedSync, "confirmed"> & { sessionIds: string[] } = JSON.parse(
-    row[1]
-  );
-  const sessions = await Promise.all(sessionIds.map((id) => readSession(storage, sessionKey(profileId, id))));
-  return { ...queue, confirmed: Object.fromEntries(sessions.flat().map((session) => [session.id, session])) };
+  return row?.[1] ? JSON.parse(row[1]) : null;
+}
+
+export async function loadSync(storage: SyncStorage, profileId: string): Promise<SavedSync> {
+  const stored = await loadQueue(storage, profileId);
+  if (!stored) return EMPTY_SYNC;
+  const { sessionIds, ...queue } = stored;
+  // The list gives the order. It lacks a session that only another tab had open.
+  const folder = sessionKey(profileId, "");
+  const unlistedIds = (await listKeys(storage, profileId))
+    .flatMap((key) => (key.startsWith(folder) ? key.slice(folder.length) : []))
+    .filter((id) => !sessionIds.includes(id));
+  const sessions = await loadSessions(storage, profileId, [...unlistedIds, ...sessionIds]);
+  return { ...queue, confirmed: Object.fromEntries(sessions.map((session) => [session.id, session])) };
 }
 
 /** One write holds the outbox and the sessions that changed, so a command is never missing from both. */

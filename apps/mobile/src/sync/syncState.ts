@@ -83,7 +83,7 @@ function withoutPerson(state: SyncState, profileId: string): SyncState {
   };
 }
 
-function withConfirmed(state: SyncState, session: Session): SyncState {
+export function withConfirmed(state: SyncState, session: Session): SyncState {
   const { [session.id]: old, ...others } = state.confirmed;
   const idle = Object.keys(others).filter((id) => !state.outbox.some((command) => command.sessionId === id));
   for (const id of idle.reverse().slice(MAX_CACHED_SESSIONS - 1)) delete others[id];
