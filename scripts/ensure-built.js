@@ -1,26 +1,16 @@
 import "./ensure-installed.js";
 
-import { readFile, writeFile } from "node:fs/promises";
-import { promisify } from "node:util";
-import { gzip } from "node:zlib";
+import { run, unlessFresh } from "./steps.js";
 
-import { fromRoot, listFiles, run, unlessFresh } from "./steps.js";
-
-const appInputs = ["app", "src", "assets", "public", "app.config.ts"].map((path) => `apps/mobile/${path}`);
+const appInputs = ["app", "src", "assets", "public", "scripts", "app.config.ts", "metro.config.cjs"].map(
+  (path) => `apps/mobile/${path}`
+);
 
 await unlessFresh(
   "apps/mobile/dist/.built",
   [...appInputs, "packages/shared/src", "package-lock.json"],
-  async () => {
+  () => {
     console.log("Building the web app…");
-    run("npx expo export --platform web", { cwd: fromRoot("apps/mobile") });
-    const compressible = listFiles(fromRoot("apps/mobile/dist")).filter((file) =>
-      /\.(js|css|json|ttf|wasm)$/.test(file)
-    );
-    await Promise.all(
-      compressible.map(async (file) =>
-        writeFile(`${file}.gz`, await promisify(gzip)(await readFile(file), { level: 9 }))
-      )
-    );
+    run("npm run -s export:web --workspace @pickleball/mobile");
   }
 );

@@ -1,6 +1,8 @@
 import { use } from "react";
 import { View } from "react-native";
 
+import { Touchable } from "@/components/ui/Touchable";
+import { useNewRelease } from "@/platform/useNewRelease";
 import { useAppSelector } from "@/store/hooks";
 import { SyncContext } from "@/sync/SyncContext";
 
@@ -11,6 +13,7 @@ import { SyncBanner } from "./SyncBanner";
 export function StatusBanners() {
   const online = useAppSelector((state) => state.connection.online);
   const isSyncing = use(SyncContext) !== null;
+  const switchRelease = useNewRelease();
   return (
     <View>
       {!online && (
@@ -21,6 +24,11 @@ export function StatusBanners() {
         />
       )}
       {isSyncing && <SyncBanner />}
+      {switchRelease && (
+        <Touchable onPress={switchRelease}>
+          <StatusStrip icon="download" tone="next" text="A new version is ready. Tap to reload" />
+        </Touchable>
+      )}
     </View>
   );
 }
