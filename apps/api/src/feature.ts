@@ -20,7 +20,7 @@ export interface SessionHooks {
   maySee?(deps: Deps, sessionId: string, viewerId: string): Promise<boolean>;
   /** Those who are due to play but not yet players, longest-standing first. They can take over from a host. */
   listExpectedIds?(deps: Deps, sessionId: string): Promise<string[]>;
-  /** Runs in the transaction of every saved change, each rally included, with the session locked. */
+  /** Runs in the transaction of every saved change but a running score, with the session locked. */
   changed?(tx: Deps, before: Session, after: Session): Promise<void>;
 }
 

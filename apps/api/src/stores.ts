@@ -8,6 +8,7 @@ import { createEntryStore } from "./modules/events/infrastructure/entryStore.ts"
 import { createEventStore } from "./modules/events/infrastructure/eventStore.ts";
 import { createLeagueStore } from "./modules/leagues/infrastructure/leagueStore.ts";
 import { createNoticeStore } from "./modules/notices/infrastructure/noticeStore.ts";
+import { createRallyStore } from "./modules/sessions/infrastructure/rallyStore.ts";
 import { createSessionListStore } from "./modules/sessions/infrastructure/sessionListStore.ts";
 import { createSessionLogStore } from "./modules/sessions/infrastructure/sessionLogStore.ts";
 import { createSessionStore } from "./modules/sessions/infrastructure/sessionStore.ts";
@@ -28,6 +29,7 @@ export function createStores(db: Db) {
     events: createEventStore(db),
     eventEntries: createEntryStore(db),
     notices: createNoticeStore(db),
+    rallies: createRallyStore(db),
     sessions: createSessionStore(db),
     sessionLists: createSessionListStore(db),
     sessionLog: createSessionLogStore(db),

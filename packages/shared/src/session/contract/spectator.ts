@@ -42,3 +42,12 @@ export interface SpectatorMessage {
   token: string;
   view: SpectatorView | null;
 }
+
+export type SpectatorCourts = Pick<SpectatorView, "version" | "roundNumber" | "games">;
+
+/** Sent in its place when only running scores have moved. */
+export interface SpectatorCourtsMessage {
+  type: "spectatorCourts";
+  token: string;
+  courts: SpectatorCourts;
+}

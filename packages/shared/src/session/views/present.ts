@@ -1,5 +1,5 @@
 import { SUMMARY_NAME_COUNT, type SessionSummary, type SessionView } from "../contract/routes.ts";
-import type { SpectatorView } from "../contract/spectator.ts";
+import type { SpectatorCourts, SpectatorView } from "../contract/spectator.ts";
 import { currentRound, isRoundComplete } from "../engine/lookup.ts";
 import { tallyPlayers } from "../engine/tally.ts";
 import type { Session } from "../model/session.ts";
@@ -43,8 +43,7 @@ export function toSessionSummary(session: Session): SessionSummary {
   };
 }
 
-export function toSpectatorView(session: Session): SpectatorView {
-  const { version, format, theme, status, roundLimit } = session;
+export function toSpectatorCourts(session: Session): SpectatorCourts {
   const nameOf = indexSessionNames(session);
   const round = currentRound(session);
   const games = (round?.games ?? []).map(({ court, scoreA, scoreB, status, sideA, sideB, teamA, teamB }) => ({
@@ -57,11 +56,16 @@ export function toSpectatorView(session: Session): SpectatorView {
     teamA: teamA && nameOf(teamA),
     teamB: teamB && nameOf(teamB)
   }));
+  games.sort((a, b) => a.court - b.court);
+  return { version: session.version, roundNumber: round?.number ?? 0, games };
+}
+
+export function toSpectatorView(session: Session): SpectatorView {
+  const { format, theme, status, roundLimit } = session;
   return {
-    ...{ version, format, theme, status, roundLimit },
-    roundNumber: round?.number ?? 0,
-    games: games.sort((a, b) => a.court - b.court),
-    bench: round?.bench.map(nameOf) ?? [],
+    ...{ format, theme, status, roundLimit },
+    ...toSpectatorCourts(session),
+    bench: currentRound(session)?.bench.map(indexSessionNames(session)) ?? [],
     standings: rankSession(session).map((row, index) => ({ ...row, id: String(index) })),
     standingsRule: explainRanking(format, session.teamSchedule)
   };

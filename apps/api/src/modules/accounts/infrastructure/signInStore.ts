@@ -4,7 +4,16 @@ import type { Db } from "../../../database/types.ts";
 import { createPasskeyStore } from "./passkeyStore.ts";
 import { passkeyChallenges, signInCodes, tokens } from "./tables.ts";
 
+// Nearly every request begins with it, so it is built and planned once.
+const prepareTokenQuery = (db: Db) =>
+  db
+    .select({ profileId: tokens.profileId, expiresAt: tokens.expiresAt })
+    .from(tokens)
+    .where(and(eq(tokens.hash, sql.placeholder("hash")), gt(tokens.expiresAt, sql.placeholder("now"))))
+    .prepare("find_token");
+
 export function createSignInStore(db: Db) {
+  let tokenQuery: ReturnType<typeof prepareTokenQuery> | undefined;
   return {
     passkeys: createPasskeyStore(db),
     async replaceCode(code: typeof signInCodes.$inferInsert) {
@@ -31,10 +40,8 @@ export function createSignInStore(db: Db) {
       await db.insert(tokens).values(token);
     },
     async findToken(hash: string, now: string) {
-      const [token] = await db
-        .select({ profileId: tokens.profileId, expiresAt: tokens.expiresAt })
-        .from(tokens)
-        .where(and(eq(tokens.hash, hash), gt(tokens.expiresAt, now)));
+      tokenQuery ??= prepareTokenQuery(db);
+      const [token] = await tokenQuery.execute({ hash, now });
       return token;
     },
     listTokens: (profileId: string) =>

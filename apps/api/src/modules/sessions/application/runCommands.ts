@@ -13,21 +13,30 @@ import {
 
 import type { Deps } from "../../../deps.ts";
 import { emptyLog, listEntries } from "../domain/entries.ts";
-import { noSuchSession, readSession } from "./access.ts";
+import { noSuchSession } from "./access.ts";
 import { holdActor, type Actor } from "./holdActor.ts";
 import { addStep, saveSteps, type Saved } from "./saveSession.ts";
 
+export interface Queue extends Pick<Actor, "actorId" | "queued"> {
+  sessionId: string;
+  commands: SessionCommand[];
+}
+
 const pause = () => letOthersRun();
 
-/** Runs commands in order on a session that `tx` has locked. One that is refused stops nothing after it. */
-export async function runLocked(tx: Deps, before: Session, actor: Actor, commands: SessionCommand[]) {
-  const context = { ...actor, now: tx.now().toISOString() };
+async function identify(deps: Deps, { actorId, queued, commands }: Queue): Promise<Actor> {
+  return { ...(await holdActor(deps, actorId, commands.flatMap(profileIdsIn))), queued };
+}
+
+/** Works commands out in order, and saves nothing. One that is refused stops nothing after it. */
+async function workOut(deps: Deps, before: Session, actor: Actor, commands: SessionCommand[]) {
+  const context = { ...actor, now: deps.now().toISOString() };
   const sentIds = commands.map(({ id }) => id);
-  const doneIds = await tx.stores.sessionLog.findAccepted(before.id, sentIds);
-  const log = emptyLog();
+  const doneIds = await deps.stores.sessionLog.findAccepted(before.id, sentIds);
+  const [log, drawn] = [emptyLog(), [...commands]];
   const refusals = new Map<string, Refusal>();
   let saved: Saved = { session: before, deltas: [] };
-  for (const sent of commands) {
+  for (const [index, sent] of commands.entries()) {
     if (doneIds.has(sent.id)) continue;
     doneIds.add(sent.id);
     try {
@@ -36,21 +45,36 @@ export async function runLocked(tx: Deps, before: Session, actor: Actor, command
       log.entries.push(...listEntries(saved.session, command, context));
       log.commandIds.push(command.id);
       saved = addStep(saved, next, [command.id]);
+      drawn[index] = command;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       refusals.set(sent.id, error);
     }
   }
-  await saveSteps(tx, before, saved, log);
-  return { ...saved, refusals };
+  return { saved, log, refusals, drawn };
 }
 
-/** Draws before the lock is taken, so that other requests carry on meanwhile. */
-async function drawAhead(deps: Deps, actorId: string, command: SessionCommand) {
-  if (!isDrawCommand(command)) return undefined;
-  const session = await readSession(deps, command.sessionId, actorId);
-  const context = { actorId, now: deps.now().toISOString() };
-  return { version: session.version, command: await attachDraw(session, command, context, pause) };
+/** Draws before the transaction begins: on the embedded database, every other request would wait for it. */
+async function drawAhead(deps: Deps, queue: Queue) {
+  const lacksDraw = queue.commands.some((command) => isDrawCommand(command) && !command.draw);
+  const session = lacksDraw && (await deps.stores.sessions.find(queue.sessionId));
+  if (!session) return undefined;
+  const { drawn } = await workOut(deps, session, await identify(deps, queue), queue.commands);
+  return { version: session.version, commands: drawn };
+}
+
+/** One transaction for the whole queue, so that auto-advance never comes between two commands. */
+export async function runQueue(deps: Deps, queue: Queue) {
+  const ahead = await drawAhead(deps, queue);
+  return deps.transaction(async (tx) => {
+    const actor = await identify(tx, queue);
+    const before = await tx.stores.sessions.lock(queue.sessionId);
+    if (!before) return undefined;
+    const { commands } = ahead?.version === before.version ? ahead : queue;
+    const { saved, log, refusals } = await workOut(tx, before, actor, commands);
+    await saveSteps(tx, before, saved, log);
+    return { saved, refusals };
+  });
 }
 
 /**
@@ -63,16 +87,8 @@ export async function runSessionCommand(
   intent: SessionIntent & { id?: string; at?: string }
 ): Promise<Saved> {
   const { id = randomUUID(), at = deps.now().toISOString() } = intent;
-  const command = { ...intent, id, at, sessionId };
-  const drawn = await drawAhead(deps, actorId, command);
-  return deps.transaction(async (tx) => {
-    const actor = await holdActor(tx, actorId, profileIdsIn(command));
-    const before = await tx.stores.sessions.lock(sessionId);
-    if (!before) throw noSuchSession();
-    const current = drawn?.version === before.version ? drawn.command : command;
-    const { refusals, ...saved } = await runLocked(tx, before, actor, [current]);
-    const refusal = refusals.get(id);
-    if (refusal) throw refusal;
-    return saved;
-  });
+  const ran = await runQueue(deps, { sessionId, actorId, commands: [{ ...intent, id, at, sessionId }] });
+  const refusal = ran?.refusals.get(id);
+  if (!ran || refusal) throw refusal ?? noSuchSession();
+  return ran.saved;
 }

@@ -5,9 +5,11 @@ import {
   sessionTopic,
   spectatorTopic,
   toSessionSummary,
+  toSpectatorCourts,
   toSpectatorView,
   type Session,
   type SessionDelta,
+  type SpectatorCourtsMessage,
   type SpectatorMessage
 } from "@pickleball/shared";
 
@@ -16,6 +18,7 @@ import { sendNotices } from "../../notices/application/notices.ts";
 import { findDueAt } from "../domain/dueAt.ts";
 import { emptyLog } from "../domain/entries.ts";
 import { compareMembers, listMembers } from "../domain/members.ts";
+import { onlyMoveRunningScores } from "../domain/runningScores.ts";
 
 export interface Saved {
   session: Session;
@@ -52,6 +55,18 @@ async function notifyMembers(tx: Deps, before: Session, after: Session) {
   await sendNotices(tx, notices);
 }
 
+/** A running score spares spectators the standings, which are most of a large session's view. */
+export function publishSteps(deps: Deps, { session, deltas }: Saved, token: string | null) {
+  for (const delta of deltas) deps.publish(sessionTopic(session.id), delta);
+  if (!token) return;
+  deps.publish<SpectatorMessage | SpectatorCourtsMessage>(
+    spectatorTopic(token),
+    onlyMoveRunningScores(deltas)
+      ? { type: "spectatorCourts", token, courts: toSpectatorCourts(session) }
+      : { type: "spectator", token, view: toSpectatorView(session) }
+  );
+}
+
 /** Stores the steps taken from a locked session, and tells everyone concerned once they commit. */
 export async function saveSteps(tx: Deps, before: Session, { session, deltas }: Saved, log = emptyLog()) {
   if (deltas.length === 0) return tx.stores.sessionLog.add(session.id, log);
@@ -61,17 +76,14 @@ export async function saveSteps(tx: Deps, before: Session, { session, deltas }: 
     findDueAt(session, tx.now().toISOString()),
     log
   );
-  for (const delta of deltas) tx.publish(sessionTopic(session.id), delta);
-  if (token) {
-    const view = toSpectatorView(session);
-    tx.publish<SpectatorMessage>(spectatorTopic(token), { type: "spectator", token, view });
-  }
+  publishSteps(tx, { session, deltas }, token);
   const { changed, removedIds } = compareMembers(before, session);
   if (removedIds.length > 0) tx.recheck(sessionTopic(session.id));
   if (changed.length + removedIds.length > 0 || describeListing(before) !== describeListing(session)) {
     announceListChange(tx, before, session);
   }
   await notifyMembers(tx, before, session);
+  if (onlyMoveRunningScores(deltas)) return;
   for (const { sessionHooks } of tx.features) await sessionHooks?.changed?.(tx, before, session);
 }
 

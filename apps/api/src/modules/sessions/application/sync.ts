@@ -1,6 +1,5 @@
 import {
   outboxCommandSchema,
-  profileIdsIn,
   Refusal,
   type OutboxCommand,
   type SyncReply,
@@ -10,9 +9,9 @@ import {
 import type { Deps } from "../../../deps.ts";
 import { maySeeSession, noSuchSession } from "./access.ts";
 import { settleSession } from "./autoAdvance.ts";
-import { holdActor } from "./holdActor.ts";
 import { hostSession } from "./hostSession.ts";
-import { runLocked } from "./runCommands.ts";
+import { runQueue } from "./runCommands.ts";
+import { runRally } from "./runRally.ts";
 import type { Saved } from "./saveSession.ts";
 
 type Refusals = Map<string, Refusal>;
@@ -27,24 +26,28 @@ function groupBySession(sent: SyncRequest["commands"], refusals: Refusals) {
   return queues;
 }
 
-/** One transaction for a session's whole queue, so that auto-advance never comes between two commands. */
-async function runQueue(tx: Deps, viewerId: string, id: string, queue: OutboxCommand[], refusals: Refusals) {
-  const actor = await holdActor(tx, viewerId, queue.flatMap(profileIdsIn));
+async function runOutboxQueue(
+  deps: Deps,
+  actorId: string,
+  id: string,
+  queue: OutboxCommand[],
+  refusals: Refusals
+) {
   for (const command of queue.filter((it) => it.type === "create")) {
-    await hostSession(tx, viewerId, { ...command.session, id }).catch((error: unknown) => {
+    await hostSession(deps, actorId, { ...command.session, id }).catch((error: unknown) => {
       if (!(error instanceof Refusal)) throw error;
       refusals.set(command.id, error);
     });
   }
   const commands = queue.filter((it) => it.type !== "create");
-  const before = await tx.stores.sessions.lock(id);
-  if (!before) {
-    for (const command of commands) refusals.set(command.id, noSuchSession());
-    return undefined;
+  const rallied = commands[0] && commands.length === 1 && (await runRally(deps, actorId, commands[0]));
+  if (rallied) return rallied;
+  const ran = await runQueue(deps, { sessionId: id, actorId, commands, queued: true });
+  for (const command of commands) {
+    const refusal = ran ? ran.refusals.get(command.id) : noSuchSession();
+    if (refusal) refusals.set(command.id, refusal);
   }
-  const result = await runLocked(tx, before, { ...actor, queued: true }, commands);
-  for (const [commandId, refusal] of result.refusals) refusals.set(commandId, refusal);
-  return result;
+  return ran?.saved;
 }
 
 async function catchUp(deps: Deps, viewerId: string, have: SyncRequest["have"], made: Map<string, Saved>) {
@@ -72,7 +75,7 @@ export async function syncOutbox(deps: Deps, viewerId: string, request: SyncRequ
   const refusals: Refusals = new Map();
   const made = new Map<string, Saved>();
   for (const [id, queue] of groupBySession(request.commands, refusals)) {
-    const saved = await deps.transaction((tx) => runQueue(tx, viewerId, id, queue, refusals));
+    const saved = await runOutboxQueue(deps, viewerId, id, queue, refusals);
     if (!saved) continue;
     const { session, deltas } = await settleSession(deps, saved.session);
     made.set(id, { session, deltas: [...saved.deltas, ...deltas] });

@@ -7,7 +7,7 @@ import {
   type SessionCommand
 } from "@pickleball/shared";
 
-type NewEntry = Omit<ScoreEntry, "enteredByName">;
+export type NewEntry = Omit<ScoreEntry, "enteredByName">;
 
 /** All that is kept of accepted commands. */
 export interface CommandLog {

@@ -1,5 +1,5 @@
 import type { Session, SessionChange } from "@pickleball/shared";
-import { and, eq, inArray, sql, type SQLWrapper } from "drizzle-orm";
+import { and, eq, inArray, sql, type SQLWrapper, type WithSubquery } from "drizzle-orm";
 
 import type { Db } from "../../../database/types.ts";
 import type { CommandLog } from "../domain/entries.ts";
@@ -65,5 +65,8 @@ export async function sendEach(db: Db, writes: Write[]) {
 }
 
 /** Sends the writes as part of the statement that follows: round trips are most of what a score costs. */
-export const alongWith = (db: Db, writes: Write[]) =>
-  db.with(...writes.flatMap((write, at) => (write ? db.$with(`write_${at}`, {}).as(write.getSQL()) : [])));
+export const alongWith = (db: Db, writes: Write[], ...earlier: WithSubquery[]) =>
+  db.with(
+    ...earlier,
+    ...writes.flatMap((write, at) => (write ? db.$with(`write_${at}`, {}).as(write.getSQL()) : []))
+  );

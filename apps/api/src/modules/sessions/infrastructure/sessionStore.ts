@@ -18,7 +18,10 @@ export function createSessionStore(db: Db) {
     db.select({ id: sessions.id, stamp: sessions.stamp }).from(sessions).where(inArray(sessions.id, ids));
 
   async function load(stamps: { id: string; stamp: string }[]) {
-    const known = stamps.map(({ id, stamp }) => recallState(id, stamp));
+    const known = stamps.map(({ id, stamp }) => {
+      const state = recallState(id);
+      return state?.stamp === stamp ? state.session : undefined;
+    });
     const staleIds = stamps.filter((_, index) => !known[index]).map(({ id }) => id);
     return [...known.flatMap((session) => session ?? []), ...(await readSessions(db, staleIds))];
   }
