@@ -1,10 +1,17 @@
-import { runCommand } from "./commands/runCommand.ts";
-import { startServer } from "./server.ts";
+import { existsSync } from "node:fs";
 
-await runCommand(async (settings) => {
-  const server = await startServer(settings);
-  // Passkeys need a host name, so the loopback address is shown by its name.
-  console.log(`Pickleball Organizer is ready at ${server.url.replace("127.0.0.1", "localhost")}`);
-  for (const signal of ["SIGINT", "SIGTERM"])
-    process.once(signal, () => server.close().then(() => process.exit()));
-});
+import { readCommandLine, UsageError } from "./commands/commandLine.ts";
+import { readSettings, SetupError } from "./settings.ts";
+
+try {
+  const asked = readCommandLine(process.argv.slice(2));
+  if ("answer" in asked) console.log(asked.answer);
+  else {
+    if (existsSync(".env")) process.loadEnvFile();
+    const settings = readSettings(process.env);
+    await (await asked.command.load()).run({ settings, args: asked.args, flags: asked.flags });
+  }
+} catch (error) {
+  console.error(error instanceof SetupError ? error.message : error);
+  process.exit(error instanceof UsageError ? 2 : 1);
+}

@@ -1,14 +1,16 @@
 import Fastify, { LogController } from "fastify";
 
 import { createDeps } from "./createDeps.ts";
-import { openDatabase } from "./database/open.ts";
 import type { Database } from "./database/types.ts";
 import type { Deps } from "./deps.ts";
 import { features } from "./features.ts";
+import { mountHealth } from "./health.ts";
 import { mountApi } from "./http/mountApi.ts";
 import { scrubFault } from "./http/problems.ts";
 import { mountSecurityHeaders, planTransit } from "./http/transit.ts";
+import { listen, stopListening } from "./listening.ts";
 import { createMailer } from "./mailer.ts";
+import { openCheckedDatabase } from "./openCheckedDatabase.ts";
 import { createLocalBus } from "./realtime/bus.ts";
 import { connectRedis, createRedisBus } from "./realtime/redisBus.ts";
 import type { Settings } from "./settings.ts";
@@ -19,7 +21,7 @@ export type Replacements = Partial<Pick<Deps, "now" | "sendMail" | "features"> &
 
 export async function startServer(settings: Settings, { database: given, ...services }: Replacements = {}) {
   const transit = planTransit(settings);
-  const database = given ?? (await openDatabase(settings));
+  const database = given ?? (await openCheckedDatabase(settings));
   const redis = settings.REDIS_URL ? await connectRedis(settings.REDIS_URL) : undefined;
   const bus = redis ? await createRedisBus(redis) : createLocalBus();
   const app = Fastify({
@@ -39,7 +41,7 @@ export async function startServer(settings: Settings, { database: given, ...serv
 
   const stops: (() => unknown)[] = [];
   async function close() {
-    await app.close();
+    await stopListening(app);
     for (const stop of stops) await stop();
     await bus.close();
     redis?.disconnect();
@@ -48,17 +50,14 @@ export async function startServer(settings: Settings, { database: given, ...serv
 
   try {
     await mountSecurityHeaders(app, settings);
-    app.get("/health", async () => {
-      await database.db.execute("select 1");
-      return { status: "ok" };
-    });
+    const drain = mountHealth(app, database.db, redis);
     await mountApi(app, deps, redis);
     for (const feature of deps.features) {
       const stop = await feature.start?.(deps);
       if (stop) stops.unshift(stop);
     }
-    const url = await app.listen({ host: settings.HOST, port: settings.PORT });
-    return { url, app, deps, db: database.db, close };
+    const url = await listen(app, settings);
+    return { url, app, deps, db: database.db, drain, close };
   } catch (error) {
     await close();
     throw error;

@@ -4,6 +4,7 @@ interface Party {
 }
 
 interface Report {
+  id: string;
   createdAt: string;
   reason: string;
   quote: string | null;
@@ -22,9 +23,9 @@ const quoted = (text: string) =>
 
 const named = ({ displayName, email }: Party) => `${quoted(displayName)} <${email}>`;
 
-export function describeReport({ createdAt, reason, quote, subject, reporter }: Report) {
+export function describeReport({ id, createdAt, reason, quote, subject, reporter }: Report) {
   return [
-    createdAt,
+    `${createdAt}  ${id}`,
     `  About:   ${named(subject)}`,
     `  From:    ${named(reporter)}`,
     `  Reason:  ${quoted(reason)}`,

@@ -36,11 +36,15 @@ export function createSafetyStore(db: Db) {
     async addReport(row: typeof reports.$inferInsert) {
       await db.insert(reports).values(row);
     },
+    async removeReport(id: string) {
+      return (await db.delete(reports).where(eq(reports.id, id)).returning({ id: reports.id })).length > 0;
+    },
     listReportsBy: (reporterId: string) =>
       db.select({ createdAt, reason }).from(reports).where(eq(reports.reporterId, reporterId)),
     listReports: () =>
       db
         .select({
+          id: reports.id,
           createdAt,
           reason,
           quote,

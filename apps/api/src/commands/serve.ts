@@ -1,0 +1,36 @@
+import { setTimeout as sleep } from "node:timers/promises";
+
+import { openHatch } from "../operator/hatch.ts";
+import { startServer } from "../server.ts";
+import type { Invocation } from "./catalog.ts";
+
+const MOST_CLOSING_SECONDS = 15;
+
+/** A second signal changes nothing: under npm, one Ctrl-C arrives twice. */
+export function stopOnSignal(close: () => Promise<unknown>, mostSeconds = MOST_CLOSING_SECONDS) {
+  let isStopping = false;
+  async function stop() {
+    if (isStopping) return;
+    isStopping = true;
+    const isClean = await Promise.race([close().then(() => true), sleep(mostSeconds * 1000, false)]);
+    if (!isClean) console.error(`Still busy after ${mostSeconds} seconds, so stopping at once.`);
+    process.exit(isClean ? 0 : 1);
+  }
+  process.on("SIGINT", stop).on("SIGTERM", stop);
+}
+
+export async function run({ settings }: Invocation) {
+  const { DATABASE_URL, DATA_DIR, DRAIN_SECONDS } = settings;
+  const server = await startServer(settings);
+  const closeHatch = DATABASE_URL ? undefined : await openHatch(server);
+  stopOnSignal(async () => {
+    server.drain();
+    await sleep(DRAIN_SECONDS * 1000);
+    await closeHatch?.();
+    await server.close();
+  }, DRAIN_SECONDS + MOST_CLOSING_SECONDS);
+
+  if (!DATABASE_URL) console.log(`Data is kept in ${DATA_DIR}`);
+  // Passkeys need a host name, so the loopback address is shown by its name.
+  console.log(`Pickleball Organizer is ready at ${server.url.replace("127.0.0.1", "localhost")}`);
+}

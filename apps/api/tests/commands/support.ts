@@ -1,0 +1,27 @@
+import { execFile } from "node:child_process";
+import { rmSync } from "node:fs";
+
+import { shippedPath } from "../../src/paths.ts";
+import { makeScratchFolder } from "../support/testServer.ts";
+
+/** The command line in a process of its own. Resolves to `{ code, stdout, stderr, bytes }`. */
+export function runCommand(words, environment = {}, input = undefined) {
+  return new Promise((resolve) => {
+    const env = { PORT: "0", VENUE_CATALOG: "none", ...environment };
+    const child = execFile(
+      process.execPath,
+      ["--import", "tsx", "apps/api/src/main.ts", ...words],
+      { cwd: shippedPath(""), env, encoding: "buffer", maxBuffer: Infinity, timeout: 120_000 },
+      (_error, bytes, stderr) =>
+        resolve({ code: child.exitCode, stdout: `${bytes}`, stderr: `${stderr}`, bytes })
+    );
+    child.stdin.on("error", () => {}).end(input);
+  });
+}
+
+/** Deleted when the process ends, by which time the servers that used it have been closed. */
+export function useScratchFolder() {
+  const folder = makeScratchFolder();
+  process.once("exit", () => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
