@@ -69,6 +69,8 @@ async function makePasskey({ server }, caller) {
  */
 export const WHO_MAY = {
   "GET /health": [ANYONE],
+  "GET /live": [ANYONE],
+  "GET /ready": [ANYONE],
   "GET /openapi.json": [ANYONE],
   "GET /.well-known/apple-app-site-association": [ANYONE],
   "GET /.well-known/assetlinks.json": [ANYONE],
