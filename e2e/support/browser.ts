@@ -50,13 +50,7 @@ export async function openPhone(
     ...options
   });
   context.setDefaultTimeout(30_000);
-  const page = await context.newPage();
-  if (fontScale !== 1) {
-    const devTools = await context.newCDPSession(page);
-    await devTools.send("Page.setFontSizes", { fontSizes: { standard: Math.round(16 * fontScale) } });
-  }
   const faults = [];
-  page.on("pageerror", (error) => faults.push(error.stack));
 
   // Playwright's offline mode leaves sockets working, so they go through a gate of our own.
   let offline = false;
@@ -65,31 +59,41 @@ export async function openPhone(
     if (offline) return socket.close();
     sockets.add(socket).add(socket.connectToServer());
   });
-  await page.goto(path);
 
-  const visible = (locator) => locator.filter({ visible: true });
-  return {
-    page,
-    context,
-    faults,
-    /** Taps the control with this name. A string must be the whole name. */
-    tap: (name, role = "button") =>
-      visible(page.getByRole(role, { name, exact: true }))
-        .last()
-        .click(),
-    fill: (label, text) =>
-      visible(page.getByLabel(label, { exact: true }))
-        .last()
-        .fill(text),
-    see: (text) => visible(page.getByText(text)).first().waitFor(),
-    seeNo: (text) => visible(page.getByText(text)).first().waitFor({ state: "detached" }),
-    async setOffline(value) {
-      offline = value;
-      await context.setOffline(value);
-      if (value) await Promise.all([...sockets].map((socket) => socket.close()));
-      sockets.clear();
+  async function openTab(path) {
+    const page = await context.newPage();
+    if (fontScale !== 1) {
+      const devTools = await context.newCDPSession(page);
+      await devTools.send("Page.setFontSizes", { fontSizes: { standard: Math.round(16 * fontScale) } });
     }
-  };
+    page.on("pageerror", (error) => faults.push(error.stack));
+    await page.goto(path);
+    const visible = (locator) => locator.filter({ visible: true });
+    return {
+      page,
+      context,
+      faults,
+      openTab,
+      /** Taps the control with this name. A string must be the whole name. */
+      tap: (name, role = "button") =>
+        visible(page.getByRole(role, { name, exact: true }))
+          .last()
+          .click(),
+      fill: (label, text) =>
+        visible(page.getByLabel(label, { exact: true }))
+          .last()
+          .fill(text),
+      see: (text) => visible(page.getByText(text)).first().waitFor(),
+      seeNo: (text) => visible(page.getByText(text)).first().waitFor({ state: "detached" }),
+      async setOffline(value) {
+        offline = value;
+        await context.setOffline(value);
+        if (value) await Promise.all([...sockets].map((socket) => socket.close()));
+        sockets.clear();
+      }
+    };
+  }
+  return openTab(path);
 }
 
 /** One browser for a test file. It closes after the last test, which fails if any page threw an error. */

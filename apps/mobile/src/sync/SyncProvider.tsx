@@ -1,6 +1,5 @@
 import "../platform/randomness";
 
-import AsyncStorage from "@react-native-async-storage/async-storage";
 import { router } from "expo-router";
 import { useEffect, useState, type ReactNode } from "react";
 import { AppState } from "react-native";
@@ -9,6 +8,7 @@ import { useStore } from "react-redux";
 import { toastNews } from "@/components/ui/Toasts";
 
 import { askToNotify, onNotificationOpened, raiseNotification } from "../platform/notifications";
+import { syncStorage } from "../platform/syncStorage";
 import { connectSync, type ConnectedSync } from "./connectSync";
 import { createServerLink } from "./createServerLink";
 import { openLedger, type Ledger } from "./ledger";
@@ -26,7 +26,7 @@ function closeLatest() {
 /** For signing out on purpose and for deletion. After an expired token the outbox must be kept instead. */
 export async function forgetSyncData(profileId: string) {
   await closeLatest();
-  await eraseSync(AsyncStorage, profileId);
+  await eraseSync(syncStorage, profileId);
 }
 
 interface SyncProviderProps {
@@ -40,7 +40,7 @@ export function SyncProvider({ profileId, children }: SyncProviderProps) {
   const [opened, setOpened] = useState<{ ledger: Ledger; client: ConnectedSync } | Error | null>(null);
 
   useEffect(() => {
-    const ledger = closeLatest().then(() => openLedger(store, AsyncStorage, profileId));
+    const ledger = closeLatest().then(() => openLedger(store, syncStorage, profileId));
     latest = ledger;
     const connecting = ledger.then((ledger) => {
       const client = connectSync(ledger, createServerLink(store), {

@@ -1,7 +1,6 @@
 import { use } from "react";
 import { View } from "react-native";
 
-import { Touchable } from "@/components/ui/Touchable";
 import { useNewRelease } from "@/platform/useNewRelease";
 import { useAppSelector } from "@/store/hooks";
 import { SyncContext } from "@/sync/SyncContext";
@@ -25,9 +24,12 @@ export function StatusBanners() {
       )}
       {isSyncing && <SyncBanner />}
       {switchRelease && (
-        <Touchable onPress={switchRelease}>
-          <StatusStrip icon="download" tone="next" text="A new version is ready. Tap to reload" />
-        </Touchable>
+        <StatusStrip
+          icon="download"
+          tone="next"
+          text="A new version is ready. Tap to reload"
+          onPress={switchRelease}
+        />
       )}
     </View>
   );

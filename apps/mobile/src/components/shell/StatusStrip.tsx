@@ -1,11 +1,19 @@
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
+import { Touchable } from "@/components/ui/Touchable";
 import { usePalette } from "@/theme";
 
-export function StatusStrip({ icon, tone, text }: { icon: IconName; tone: "next" | "danger"; text: string }) {
+interface Props {
+  icon: IconName;
+  tone: "next" | "danger";
+  text: string;
+  onPress?(): void;
+}
+
+export function StatusStrip({ icon, tone, text, onPress }: Props) {
   const palette = usePalette();
-  return (
+  const strip = (
     <Row
       role="status"
       style={{
@@ -20,5 +28,13 @@ export function StatusStrip({ icon, tone, text }: { icon: IconName; tone: "next"
       <Icon name={icon} tone={tone} size={16} />
       <Text variant="small">{text}</Text>
     </Row>
+  );
+  // A button takes no name from a status inside it.
+  return onPress ? (
+    <Touchable aria-label={text} onPress={onPress}>
+      {strip}
+    </Touchable>
+  ) : (
+    strip
   );
 }

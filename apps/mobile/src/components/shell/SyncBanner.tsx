@@ -3,7 +3,6 @@ import { useState } from "react";
 import { Button } from "@/components/ui/Button";
 import { ListRow, RowGroup } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
-import { Touchable } from "@/components/ui/Touchable";
 import { useSyncReport } from "@/hooks/session/useSyncReport";
 
 import { StatusStrip } from "./StatusStrip";
@@ -27,23 +26,22 @@ export function SyncBanner() {
           text="This phone's storage is full. Keep the app open until it syncs."
         />
       )}
-      {hasEntries && (
-        <Touchable onPress={() => setOpen(true)}>
-          {refused.length > 0 ? (
-            <StatusStrip
-              icon="alert-circle"
-              tone="danger"
-              text={`${countEntries(refused.length)} couldn't be saved. See why`}
-            />
-          ) : (
-            <StatusStrip
-              icon="upload-cloud"
-              tone="next"
-              text={`${countEntries(waiting.length)} waiting to sync`}
-            />
-          )}
-        </Touchable>
-      )}
+      {hasEntries &&
+        (refused.length > 0 ? (
+          <StatusStrip
+            icon="alert-circle"
+            tone="danger"
+            text={`${countEntries(refused.length)} couldn't be saved. See why`}
+            onPress={() => setOpen(true)}
+          />
+        ) : (
+          <StatusStrip
+            icon="upload-cloud"
+            tone="next"
+            text={`${countEntries(waiting.length)} waiting to sync`}
+            onPress={() => setOpen(true)}
+          />
+        ))}
       {isOpen && (
         <Sheet
           title="Not on the server"
