@@ -1,7 +1,8 @@
-import type { Duty, Session } from "@pickleball/shared";
+import type { Duty } from "@pickleball/shared";
 
 import type { Deps } from "./deps.ts";
 import type { Route } from "./http/route.ts";
+import type { Transition } from "./modules/sessions/domain/sessionSave.ts";
 import type { SocketAction } from "./realtime/socketAction.ts";
 
 /** What a feature holds about a person. Account deletion and "Download my data" ask every feature. */
@@ -19,9 +20,9 @@ export interface SessionHooks {
   /** Lets in someone who neither hosts nor plays, to read and to listen. */
   maySee?(deps: Deps, sessionId: string, viewerId: string): Promise<boolean>;
   /** Those who are due to play but not yet players, longest-standing first. They can take over from a host. */
-  listExpectedIds?(deps: Deps, sessionId: string): Promise<string[]>;
-  /** Runs in the transaction of every saved change but a running score, with the session locked. */
-  changed?(tx: Deps, before: Session, after: Session): Promise<void>;
+  listExpected?(deps: Deps, sessionIds: string[]): Promise<{ sessionId: string; profileId: string }[]>;
+  /** Runs in the transaction of every saved change but a running score, with the sessions locked. */
+  changed?(tx: Deps, changes: Transition[]): Promise<void>;
 }
 
 export interface Feature {

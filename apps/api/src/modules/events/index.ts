@@ -2,7 +2,7 @@ import { idSchema } from "@pickleball/shared";
 
 import type { Feature } from "../../feature.ts";
 import { viewAs } from "./application/events.ts";
-import { followSession } from "./application/followSession.ts";
+import { followSessions } from "./application/followSession.ts";
 import { eventPersonalData } from "./application/personalData.ts";
 import { eventRoutes } from "./http/eventRoutes.ts";
 
@@ -15,8 +15,8 @@ export const eventsFeature: Feature = {
     }
   },
   sessionHooks: {
-    changed: followSession,
-    listExpectedIds: (deps, sessionId) => deps.stores.eventEntries.listHolderIds(sessionId)
+    changed: followSessions,
+    listExpected: (deps, sessionIds) => deps.stores.eventEntries.listHolders(sessionIds)
   },
   personalData: eventPersonalData
 };

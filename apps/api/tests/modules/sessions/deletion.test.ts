@@ -93,3 +93,28 @@ test("someone who deletes their account while being added and scoring leaves no 
   );
   await assertNoTrace(gone);
 });
+
+test("a history longer than one batch is exported whole, and forgotten in every session", async () => {
+  const [leaver, stayer] = [await server.signUp("Zenobia"), await server.signUp("Stayer")];
+  const sessions = [];
+  for (let night = 0; night < 23; night++) {
+    const session = await startSession(leaver, { players: accounts(leaver, stayer) });
+    await ok(score(leaver, currentGames(session)[0], 11, night % 10));
+    if (night % 2) await ok(leaver.post(`/sessions/${session.id}/finish`));
+    sessions.push(session);
+  }
+  const exported = (await ok(leaver.get("/me/data"))).sessions;
+  assert.deepEqual(
+    exported.map(({ games }) => games.length),
+    Array(23).fill(1)
+  );
+
+  await ok(leaver.delete("/me"));
+  await server.db.execute("update sessions set stamp = gen_random_uuid()");
+  for (const [night, { id }] of sessions.entries()) {
+    const session = await ok(stayer.get(`/sessions/${id}`));
+    assert.doesNotMatch(JSON.stringify(session), new RegExp(`Zenobia|${leaver.id}`));
+    assert.equal(session.hostId, night % 2 ? null : stayer.id);
+    assert.equal(currentGames(session)[0].scoreB, night % 10);
+  }
+});

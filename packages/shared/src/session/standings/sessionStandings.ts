@@ -9,9 +9,15 @@ import { RANKING_EXPLANATIONS, rankResults, type GameResult } from "./rank.ts";
 /** The finals that count: for the teams in a team format, and otherwise for the players. */
 export function listSessionResults({ status, rounds }: Pick<Session, "status" | "rounds">): GameResult[] {
   if (status === "cancelled") return [];
-  return rounds
-    .flatMap((round) => round.games.filter((game) => game.status === "final"))
-    .map((game) => (game.teamA && game.teamB ? { ...game, sideA: [game.teamA], sideB: [game.teamB] } : game));
+  const results: GameResult[] = [];
+  for (const round of rounds) {
+    for (const game of round.games) {
+      const { teamA, teamB, scoreA, scoreB } = game;
+      if (game.status !== "final") continue;
+      results.push(teamA && teamB ? { sideA: [teamA], sideB: [teamB], scoreA, scoreB } : game);
+    }
+  }
+  return results;
 }
 
 function placeTeams({ teams, rounds, status }: Session, results: GameResult[]): StandingRow[] {

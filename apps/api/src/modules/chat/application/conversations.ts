@@ -1,38 +1,28 @@
 import { randomUUID } from "node:crypto";
 
-import type { Conversation, Page } from "@pickleball/shared";
+import { cutPage, type Conversation, type TimedPageQuery } from "@pickleball/shared";
 
 import type { Deps } from "../../../deps.ts";
-import { findOtherPerson, findOwnChat, loadMembers, noSuchChat, tellChanged } from "./membership.ts";
+import { findOtherPerson, findOwnChat, noSuchChat, tellChanged } from "./membership.ts";
 
 type InboxRow = Awaited<ReturnType<Deps["stores"]["messages"]["pageInbox"]>>[number];
 
 async function describeChats(deps: Deps, viewerId: string, rows: InboxRow[]): Promise<Conversation[]> {
-  const membersOf = await loadMembers(deps, rows);
+  const partnerIdOf = ({ name, memberIds }: Pick<InboxRow, "name" | "memberIds">) =>
+    name === null ? memberIds.find((id) => id !== viewerId) : undefined;
+  const partners = await deps.stores.profiles.findPeople(rows.flatMap((row) => partnerIdOf(row) ?? []));
   return rows.map(({ name, ...row }) => {
-    const members = membersOf(row.id);
-    const partner = name === null ? (members.find(({ id }) => id !== viewerId) ?? null) : null;
-    return {
-      ...row,
-      groupId: name === null ? null : row.id,
-      title: name ?? partner?.displayName ?? "Former player",
-      memberIds: members.map(({ id }) => id),
-      partner
-    };
+    const partnerId = partnerIdOf({ name, ...row });
+    const partner = partners.find(({ id }) => id === partnerId) ?? null;
+    const title = name ?? partner?.displayName ?? "Former player";
+    return { ...row, groupId: name === null ? null : row.id, title, partner };
   });
 }
 
-export async function listConversations(
-  deps: Deps,
-  viewerId: string,
-  { cursor, limit }: { cursor?: [activeAt: string, id: string]; limit: number }
-): Promise<Page<Conversation>> {
+export async function listConversations(deps: Deps, viewerId: string, { cursor, limit }: TimedPageQuery) {
   const rows = await deps.stores.messages.pageInbox(viewerId, cursor, limit + 1);
-  const last = rows.length > limit ? rows[limit - 1] : undefined;
-  return {
-    items: await describeChats(deps, viewerId, rows.slice(0, limit)),
-    nextCursor: last ? `${last.activeAt}_${last.id}` : null
-  };
+  const { items, nextCursor } = cutPage(rows, limit, (last) => `${last.activeAt}_${last.id}`);
+  return { items: await describeChats(deps, viewerId, items), nextCursor };
 }
 
 export async function readConversation(deps: Deps, viewerId: string, id: string) {

@@ -31,8 +31,11 @@ export async function lockOwnChat(tx: Deps, viewerId: string, id: string) {
 
 /** Gives a function from a conversation's id to its members, longest-standing first. */
 export async function loadMembers(deps: Deps, chats: { id: string }[]) {
-  const rows = await deps.stores.conversations.listMembers(chats.map(({ id }) => id));
-  return (id: string) => rows.filter((row) => row.conversationId === id).map((row) => row.person);
+  const rows = await deps.stores.conversations.listMemberships(chats.map(({ id }) => id));
+  const people = await deps.stores.profiles.findPeople([...new Set(rows.flatMap((row) => row.memberIds))]);
+  const byId = new Map(people.map((person) => [person.id, person]));
+  const members = new Map(rows.map((row) => [row.id, row.memberIds.flatMap((id) => byId.get(id) ?? [])]));
+  return (id: string) => members.get(id) ?? [];
 }
 
 export async function findOtherPerson(deps: Deps, viewerId: string, profileId: string) {

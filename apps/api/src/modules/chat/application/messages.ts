@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { personTopic, Refusal, type SendMessage, type ThreadPage } from "@pickleball/shared";
+import { cutPage, personTopic, Refusal, type SendMessage, type ThreadPage } from "@pickleball/shared";
 
 import type { Deps } from "../../../deps.ts";
 import { findOwnChat, lockOwnChat, type LockedChat } from "./membership.ts";
@@ -48,6 +48,5 @@ export async function readThread(
 ): Promise<ThreadPage> {
   const { lastSeq } = await findOwnChat(deps, viewerId, id);
   const rows = await deps.stores.messages.listBefore(viewerId, id, cursor ?? lastSeq + 1, limit + 1);
-  const items = rows.slice(0, limit);
-  return { items, nextCursor: rows.length > limit ? String(items.at(-1)?.seq) : null, lastSeq };
+  return { ...cutPage(rows, limit, (last) => String(last.seq)), lastSeq };
 }

@@ -2,17 +2,15 @@ import {
   chatMessageSchema,
   conversationSchema,
   idParams,
-  idSchema,
-  instantSchema,
   newMessageSchema,
+  numberedPageQuery,
   otherPersonSchema,
   pageOf,
-  pageQuery,
   readMarkSchema,
   sendMessageSchema,
-  threadPageSchema
+  threadPageSchema,
+  timedPageQuery
 } from "@pickleball/shared";
-import * as z from "zod";
 
 import { defineRoute } from "../../../http/route.ts";
 import { defineSocketAction } from "../../../realtime/socketAction.ts";
@@ -25,12 +23,6 @@ import {
 import { readThread, sendMessage } from "../application/messages.ts";
 
 const SEND_LIMIT = { name: "message", max: 120, perSeconds: 60 };
-
-const inboxCursor = z
-  .string()
-  .transform((text): unknown => text.split("_"))
-  .pipe(z.tuple([instantSchema, idSchema]));
-const threadCursor = z.coerce.number().pipe(z.int32().min(1));
 
 export const sendAction = defineSocketAction({
   type: "send",
@@ -48,7 +40,7 @@ export const conversationRoutes = [
     path: "/conversations",
     summary: "List my chats, latest first",
     access: "signedIn",
-    query: pageQuery.extend({ cursor: inboxCursor.optional() }),
+    query: timedPageQuery,
     response: pageOf(conversationSchema),
     handle: ({ deps, viewerId, query }) => listConversations(deps, viewerId, query)
   }),
@@ -77,7 +69,7 @@ export const conversationRoutes = [
     summary: "Page through a chat, newest first",
     access: "signedIn",
     params: idParams,
-    query: pageQuery.extend({ cursor: threadCursor.optional() }),
+    query: numberedPageQuery,
     response: threadPageSchema,
     handle: ({ deps, viewerId, params, query }) => readThread(deps, viewerId, params.id, query)
   }),

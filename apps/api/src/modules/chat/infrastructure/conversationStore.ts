@@ -1,14 +1,16 @@
 import { and, eq, getTableColumns, inArray, isNotNull, sql } from "drizzle-orm";
 
 import type { Db } from "../../../database/types.ts";
-import { personColumns } from "../../accounts/infrastructure/profileStore.ts";
-import { profiles } from "../../accounts/infrastructure/tables.ts";
 import { conversationMembers as members, conversations } from "./tables.ts";
 
 export type ConversationRow = typeof conversations.$inferSelect;
 
 export const isMembership = (conversationId: string, profileId: string) =>
   and(eq(members.conversationId, conversationId), eq(members.profileId, profileId));
+
+/** A conversation's members, longest-standing first. */
+export const memberIds = sql<string[]>`to_json(array(select profile_id from conversation_members as listed
+  where listed.conversation_id = conversations.id order by listed.arrival))`;
 
 export function createConversationStore(db: Db) {
   const selectJoined = () =>
@@ -52,14 +54,12 @@ export function createConversationStore(db: Db) {
     async remove(id: string) {
       await db.delete(conversations).where(eq(conversations.id, id));
     },
-    /** Longest-standing first. */
-    listMembers: (ids: string[]) =>
+    listMemberships: (ids: string[]) =>
       db
-        .select({ conversationId: members.conversationId, person: personColumns })
-        .from(members)
-        .innerJoin(profiles, eq(profiles.id, members.profileId))
-        .where(inArray(members.conversationId, ids))
-        .orderBy(members.arrival),
+        .select({ id: conversations.id, memberIds })
+        .from(conversations)
+        .where(inArray(conversations.id, ids)),
+    /** Longest-standing first. */
     async listMemberIds(id: string) {
       const rows = await db
         .select({ id: members.profileId })

@@ -3,6 +3,7 @@ import { and, desc, eq, getTableColumns, gt, isNotNull, lt, notExists, or, sql, 
 
 import type { Db } from "../../../database/types.ts";
 import { profiles } from "../../accounts/infrastructure/tables.ts";
+import { memberIds } from "./conversationStore.ts";
 import { blocks, conversationMembers as members, conversations, messages } from "./tables.ts";
 
 const messageColumns = { ...getTableColumns(messages), senderName: profiles.displayName };
@@ -51,6 +52,7 @@ export function createMessageStore(db: Db) {
         id: conversations.id,
         name: conversations.name,
         activeAt: conversations.activeAt,
+        memberIds,
         lastMessage: { senderId: last.senderId, senderName: last.senderName, body: last.body },
         unread: sql<number>`(select count(*)::int from ${unread} as unread)`
       })

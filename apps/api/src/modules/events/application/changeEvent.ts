@@ -28,7 +28,7 @@ export function changeEvent(deps: Deps, viewerId: string, id: string, details: E
       const message = `${holderIds.length} players have joined, so the capacity can't be lower`;
       throw new Refusal("conflict", message, "capacity_taken");
     }
-    await tx.stores.events.change(id, details);
+    await tx.stores.events.change([id], details);
 
     announceEvent(tx, id, [viewerId, ...holderIds]);
     const moves = listMoves(event, details).join(" and ");

@@ -1,4 +1,4 @@
-import { NEARBY_KM, type EventListQuery, type Page, type PostedEvent } from "@pickleball/shared";
+import { cutPage, NEARBY_KM, type EventListQuery, type Page, type PostedEvent } from "@pickleball/shared";
 
 import type { Deps } from "../../../deps.ts";
 import { readSession } from "../../sessions/application/access.ts";
@@ -13,8 +13,7 @@ async function listPage(
   { limit, cursor }: EventListQuery
 ) {
   const found = await deps.stores.events.list(viewAs(deps, viewerId), selection, limit + 1, cursor);
-  const items = found.slice(0, limit).map(toPostedEvent);
-  return { items, nextCursor: found.length > limit ? (items.at(-1)?.id ?? null) : null };
+  return cutPage(found.map(toPostedEvent), limit, (last) => last.id);
 }
 
 async function findHomePoint(deps: Deps, viewerId: string) {

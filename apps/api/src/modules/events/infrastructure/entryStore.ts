@@ -1,5 +1,5 @@
 import type { EntryState, EventEntry } from "@pickleball/shared";
-import { and, eq, getTableColumns, inArray } from "drizzle-orm";
+import { and, eq, getTableColumns, inArray, sql } from "drizzle-orm";
 
 import type { Db } from "../../../database/types.ts";
 import { profiles } from "../../accounts/infrastructure/tables.ts";
@@ -33,15 +33,13 @@ export function createEntryStore(db: Db) {
         .onConflictDoUpdate({ target: [eventEntries.eventId, eventEntries.profileId], set });
     },
 
-    async listHolderIds(sessionId: string) {
-      const rows = await db
-        .select({ id: eventEntries.profileId })
+    listHolders: (sessionIds: string[]) =>
+      db
+        .select({ sessionId: sql<string>`${events.sessionId}`, profileId: eventEntries.profileId })
         .from(eventEntries)
         .innerJoin(events, eq(events.id, eventEntries.eventId))
-        .where(and(eq(events.sessionId, sessionId), HOLDS_PLACE))
-        .orderBy(joinedAt, eventEntries.profileId);
-      return rows.map(({ id }) => id);
-    },
+        .where(and(inArray(events.sessionId, sessionIds), HOLDS_PLACE))
+        .orderBy(joinedAt, eventEntries.profileId),
 
     listOf: (profileId: string) =>
       db

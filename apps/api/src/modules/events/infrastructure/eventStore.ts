@@ -93,10 +93,17 @@ export function createEventStore(db: Db) {
       );
     },
 
-    async listIdsOfSession(sessionId: string) {
-      const rows = await db.select({ id: events.id }).from(events).where(eq(events.sessionId, sessionId));
-      return rows.map(({ id }) => id);
-    },
+    /** With each entry's state, by the person's id. */
+    listOfSessions: (sessionIds: string[]) =>
+      db
+        .select({
+          id: events.id,
+          sessionId: events.sessionId,
+          states: sql<Record<string, EntryState>>`coalesce((select json_object_agg(profile_id, state)
+            from event_entries where event_id = events.id), '{}')`
+        })
+        .from(events)
+        .where(inArray(events.sessionId, sessionIds)),
 
     listHostedBy: (profileId: string) =>
       db
@@ -112,8 +119,8 @@ export function createEventStore(db: Db) {
       );
     },
 
-    async change(id: string, details: Partial<EventDetails>) {
-      await db.update(events).set(details).where(eq(events.id, id));
+    async change(ids: string[], details: Partial<EventDetails>) {
+      await db.update(events).set(details).where(inArray(events.id, ids));
     }
   };
 }

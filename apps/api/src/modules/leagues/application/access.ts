@@ -1,7 +1,15 @@
-import { leagueTopic, personTopic, Refusal, sessionTopic, toTeam, type League } from "@pickleball/shared";
+import {
+  leagueTopic,
+  personTopic,
+  Refusal,
+  sessionTopic,
+  toTeam,
+  type League,
+  type Session
+} from "@pickleball/shared";
 
 import type { Deps } from "../../../deps.ts";
-import { saveSession } from "../../sessions/application/saveSession.ts";
+import { reviseSessions } from "../../sessions/application/saveSession.ts";
 import { listPeopleIds, type StoredLeague } from "../domain/league.ts";
 
 /** A stranger is told the same as if it did not exist. */
@@ -48,13 +56,14 @@ export async function saveLeague(tx: Deps, beforeIds: string[], league: StoredLe
 
 /** Makes the admins the hosts of every week so far, in place of `dismissedIds`. */
 export async function shareHosting(tx: Deps, { id, adminIds }: StoredLeague, dismissedIds: string[] = []) {
-  for (const session of await tx.stores.sessions.lockMany(await listSessionIds(tx, id))) {
+  function share(session: Session) {
     const hostId =
       session.hostId && dismissedIds.includes(session.hostId) ? (adminIds[0] ?? null) : session.hostId;
     const coHostIds = adminIds.filter((adminId) => adminId !== hostId);
-    if (hostId === session.hostId && coHostIds.join() === session.coHostIds.join()) continue;
-    await saveSession(tx, session, { ...session, hostId, coHostIds });
+    const isSame = hostId === session.hostId && coHostIds.join() === session.coHostIds.join();
+    return isSame ? session : { ...session, hostId, coHostIds };
   }
+  await reviseSessions(tx, await listSessionIds(tx, id), (batch) => batch.map(share));
 }
 
 /** Runs an admin's change with the league locked. `change` gives the league to store, if that changed. */
@@ -70,7 +79,7 @@ export function changeLeague(
       throw new Refusal("forbidden", "Only a league admin can do that");
     const changed = await change(tx, league);
     if (changed) await saveLeague(tx, listPeopleIds(league), changed);
-    if (changed && changed.adminIds !== league.adminIds) {
+    if (changed && changed.adminIds.join() !== league.adminIds.join()) {
       await shareHosting(
         tx,
         changed,

@@ -1,4 +1,5 @@
 import {
+  cutPage,
   findRosterClash,
   listSessionResults,
   MAX_SESSION_TEAMS,
@@ -18,9 +19,14 @@ import { changeLeague, listSessionIds, presentLeague, requireMember, saveLeague 
 export const readLeague = async (deps: Deps, viewerId: string, id: string) =>
   presentLeague(deps, requireMember(await deps.stores.leagues.find(id), viewerId));
 
-export async function listLeagues(deps: Deps, viewerId: string) {
-  const leagues = await deps.stores.leagues.listFor(viewerId);
-  return wholePage(leagues.map(({ id, name, season, weekday }) => ({ id, name, season, weekday })));
+export async function listLeagues(
+  deps: Deps,
+  viewerId: string,
+  { cursor, limit }: { cursor?: number; limit: number }
+) {
+  const rows = await deps.stores.leagues.pageFor(viewerId, cursor, limit + 1);
+  const { items, nextCursor } = cutPage(rows, limit, (last) => String(last.arrival));
+  return { items: items.map(({ arrival: _arrival, ...league }) => league), nextCursor };
 }
 
 /** Sent again with the same id, it gives the league that is there. */
@@ -80,7 +86,8 @@ export async function rankLeague(deps: Deps, viewerId: string, id: string) {
   const { teams } = requireMember(await deps.stores.leagues.find(id), viewerId);
   const sessions = await deps.stores.sessions.findMany(await listSessionIds(deps, id));
   const results = sessions.flatMap(listSessionResults);
-  const playedIds = new Set(results.flatMap((result) => [...result.sideA, ...result.sideB]));
+  const playedIds = new Set<string | undefined>();
+  for (const { sideA, sideB } of results) playedIds.add(sideA[0]).add(sideB[0]);
   const former = sessions.flatMap((session) => session.teams).filter((team) => playedIds.has(team.id));
   const entrants = [...teams, ...former.filter((team) => !teams.some((it) => it.id === team.id))];
   return wholePage(rankResults(entrants, results, "teams"));

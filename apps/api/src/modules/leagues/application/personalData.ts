@@ -26,7 +26,7 @@ export const leaguePersonalData: PersonalData = {
   async listDuties(deps, profileId) {
     const run = (await deps.stores.leagues.listFor(profileId)).filter((it) => isOnlyAdmin(it, profileId));
     const members = await deps.stores.leagues.listPeople(run.map((league) => league.id));
-    const people = await deps.stores.profiles.findPeople(members.map((it) => it.profileId));
+    const people = await deps.stores.profiles.findPeople([...new Set(members.map((it) => it.profileId))]);
     const names = new Map(people.map(({ id, displayName }) => [id, displayName]));
     return run.map(({ id, name }) => ({
       id,
@@ -61,7 +61,7 @@ export const leaguePersonalData: PersonalData = {
       }));
       const remaining = { ...league, adminIds, teams };
       await saveLeague(tx, listPeopleIds(league), remaining);
-      await shareHosting(tx, remaining);
+      if (league.adminIds.includes(profileId)) await shareHosting(tx, remaining);
       announceLeague(tx, id);
     }
   }

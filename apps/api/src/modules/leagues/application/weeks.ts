@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { listSessionResults, Refusal, toTeamSession, type Session } from "@pickleball/shared";
+import { Refusal, toTeamSession } from "@pickleball/shared";
 
 import type { Deps } from "../../../deps.ts";
 import type { SessionHooks } from "../../../feature.ts";
@@ -63,17 +63,14 @@ export const startWeek = (deps: Deps, viewerId: string, key: WeekKey) =>
     await runSessionCommand(tx, id, viewerId, { type: "start" });
   });
 
-const describeOutcome = (session: Session) =>
-  [session.status, ...listSessionResults(session).map((it) => [it.sideA, it.scoreA, it.scoreB])].join();
-
 export const weekSessionHooks: SessionHooks = {
   async maySee(deps, sessionId, viewerId) {
-    const leagueId = await deps.stores.leagues.findIdBySession(sessionId);
+    const [leagueId] = await deps.stores.leagues.listIdsOfSessions([sessionId]);
     return leagueId !== undefined && deps.stores.leagues.includes(leagueId, viewerId);
   },
-  async changed(tx, before, after) {
-    if (after.teamSchedule !== "round_robin" || describeOutcome(before) === describeOutcome(after)) return;
-    const leagueId = await tx.stores.leagues.findIdBySession(after.id);
-    if (leagueId) announceLeague(tx, leagueId);
+  async changed(tx, changes) {
+    const ids = changes.flatMap(({ after }) => (after.teamSchedule === "round_robin" ? after.id : []));
+    if (ids.length === 0) return;
+    for (const leagueId of await tx.stores.leagues.listIdsOfSessions(ids)) announceLeague(tx, leagueId);
   }
 };

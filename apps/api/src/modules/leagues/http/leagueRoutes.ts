@@ -5,6 +5,7 @@ import {
   leagueSchema,
   leagueSummarySchema,
   newLeagueSchema,
+  numberedPageQuery,
   pageOf,
   sentRosterSchema,
   standingRowSchema
@@ -45,8 +46,9 @@ export const leagueRoutes = [
     path: "/leagues",
     summary: "List the leagues that I run or play in",
     access: "signedIn",
+    query: numberedPageQuery,
     response: pageOf(leagueSummarySchema),
-    handle: ({ deps, viewerId }) => listLeagues(deps, viewerId)
+    handle: ({ deps, viewerId, query }) => listLeagues(deps, viewerId, query)
   }),
   defineRoute({
     ...oneLeague,

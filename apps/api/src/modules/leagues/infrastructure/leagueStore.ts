@@ -1,5 +1,5 @@
 import type { LeagueWeek } from "@pickleball/shared";
-import { and, desc, eq, getTableColumns, inArray, notInArray } from "drizzle-orm";
+import { and, desc, eq, getTableColumns, inArray, lt, notInArray } from "drizzle-orm";
 
 import type { Db } from "../../../database/types.ts";
 import { sessions } from "../../sessions/infrastructure/tables.ts";
@@ -7,6 +7,8 @@ import { listPeopleIds, type StoredLeague } from "../domain/league.ts";
 import { leaguePeople, leagues, leagueWeeks } from "./tables.ts";
 
 type WeekRow = typeof leagueWeeks.$inferInsert;
+
+const { arrival } = leaguePeople;
 
 export function createLeagueStore(db: Db) {
   const select = (id: string) => db.select().from(leagues).where(eq(leagues.id, id));
@@ -35,18 +37,29 @@ export function createLeagueStore(db: Db) {
         .from(leagues)
         .innerJoin(leaguePeople, eq(leaguePeople.leagueId, leagues.id))
         .where(eq(leaguePeople.profileId, profileId))
-        .orderBy(desc(leaguePeople.arrival)),
+        .orderBy(desc(arrival)),
+    /** In the same order, from after the league that the person joined as `before`. */
+    pageFor: (profileId: string, before: number | undefined, limit: number) =>
+      db
+        .select({
+          id: leagues.id,
+          name: leagues.name,
+          season: leagues.season,
+          weekday: leagues.weekday,
+          arrival
+        })
+        .from(leaguePeople)
+        .innerJoin(leagues, eq(leagues.id, leaguePeople.leagueId))
+        .where(and(eq(leaguePeople.profileId, profileId), before ? lt(arrival, before) : undefined))
+        .orderBy(desc(arrival))
+        .limit(limit),
     async includes(leagueId: string, profileId: string) {
       const isThem = and(eq(leaguePeople.leagueId, leagueId), eq(leaguePeople.profileId, profileId));
       return (await db.$count(leaguePeople, isThem)) > 0;
     },
     /** The longest-standing first. */
     listPeople: (leagueIds: string[]) =>
-      db
-        .select()
-        .from(leaguePeople)
-        .where(inArray(leaguePeople.leagueId, leagueIds))
-        .orderBy(leaguePeople.arrival),
+      db.select().from(leaguePeople).where(inArray(leaguePeople.leagueId, leagueIds)).orderBy(arrival),
 
     async listWeeks(leagueId: string): Promise<(LeagueWeek & { plannedAt: string })[]> {
       const rows = await db
@@ -69,9 +82,9 @@ export function createLeagueStore(db: Db) {
         .set(change)
         .where(and(eq(leagueWeeks.leagueId, leagueId), eq(leagueWeeks.week, week)));
     },
-    async findIdBySession(sessionId: string) {
-      const [week] = await db.select().from(leagueWeeks).where(eq(leagueWeeks.sessionId, sessionId));
-      return week?.leagueId;
+    async listIdsOfSessions(sessionIds: string[]) {
+      const weeks = await db.select().from(leagueWeeks).where(inArray(leagueWeeks.sessionId, sessionIds));
+      return weeks.map((week) => week.leagueId);
     }
   };
 }

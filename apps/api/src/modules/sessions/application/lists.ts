@@ -1,4 +1,5 @@
 import {
+  cutPage,
   idSchema,
   instantSchema,
   Refusal,
@@ -32,12 +33,11 @@ export async function listSessions(deps: Deps, viewerId: string, query: z.infer<
     after: query.cursor ? readCursor(query.cursor) : undefined,
     limit: query.limit + 1
   });
-  const items = rows.slice(0, query.limit).map(({ head, version, players, roundCount }) => ({
+  const items = rows.map(({ head, version, players, roundCount }) => ({
     ...toSessionSummary({ ...head, version, players, rounds: [], asideRounds: [] }),
     roundCount
   }));
-  const last = rows.length > query.limit && items.at(-1);
-  return { items, nextCursor: last ? `${last.createdAt}_${last.id}` : null };
+  return cutPage(items, query.limit, (last) => `${last.createdAt}_${last.id}`);
 }
 
 export async function listRecentPlayers(deps: Deps, viewerId: string) {

@@ -2,61 +2,81 @@ import {
   applyCommand,
   forgetPerson,
   formatLabel,
-  lineupIds,
   SERVER_ACTOR,
   toSessionSummary,
+  type NewNotice,
   type Session
 } from "@pickleball/shared";
 
 import type { Deps } from "../../../deps.ts";
 import type { PersonalData } from "../../../feature.ts";
 import { sendNotices } from "../../notices/application/notices.ts";
-import { saveSession } from "./saveSession.ts";
+import { groupBy } from "../../venues/domain/groupBy.ts";
+import { reviseSessions } from "./saveSession.ts";
+
+const HANDOVER = {
+  kind: "handover",
+  title: "You are now the host",
+  body: "The host of your session deleted their account, so it has passed to you."
+} as const;
 
 const isOpen = ({ status }: Session) => status === "draft" || status === "live";
 
-/** Co-hosts, then players in the order they were added, then those expected, and last those who have gone home. */
-async function listSuccessorIds(deps: Deps, { id: sessionId, hostId, coHostIds, players }: Session) {
-  const idsOf = (hasLeft: boolean) =>
-    players.filter((it) => (it.presence === "left") === hasLeft).flatMap((it) => it.profileId ?? []);
-  const expected = await Promise.all(
-    deps.features.map((it) => it.sessionHooks?.listExpectedIds?.(deps, sessionId) ?? [])
-  );
-  const ids = [...coHostIds, ...idsOf(false), ...expected.flat(), ...idsOf(true)];
-  return [...new Set(ids)].filter((id) => id !== hostId);
+type Staffing = Pick<Session, "id" | "hostId" | "coHostIds" | "players">;
+
+/**
+ * Gives a function from one of the sessions to who could host it: co-hosts, then players in the order they
+ * were added, then those expected, and last those who have gone home.
+ */
+async function loadSuccessors(deps: Deps, sessions: Staffing[]) {
+  const sessionIds = sessions.map(({ id }) => id);
+  const hooks = sessionIds.length > 0 ? deps.features.map((it) => it.sessionHooks) : [];
+  const expected = await Promise.all(hooks.map((it) => it?.listExpected?.(deps, sessionIds) ?? []));
+  const expectedAt = groupBy(expected.flat(), (it) => it.sessionId);
+  return ({ id: sessionId, hostId, coHostIds, players }: Staffing) => {
+    const idsOf = (hasLeft: boolean) =>
+      players.filter((it) => (it.presence === "left") === hasLeft).flatMap((it) => it.profileId ?? []);
+    const expectedIds = (expectedAt.get(sessionId) ?? []).map((it) => it.profileId);
+    const ids = [...coHostIds, ...idsOf(false), ...expectedIds, ...idsOf(true)];
+    return [...new Set(ids)].filter((id) => id !== hostId);
+  };
 }
 
-const findSessionsOf = async (deps: Deps, profileId: string) =>
-  deps.stores.sessions.findMany(await deps.stores.sessionLists.listIdsMentioning(profileId));
+function handOver(session: Session, hostId: string | undefined, now: string): Session {
+  if (hostId) return { ...session, hostId, coHostIds: session.coHostIds.filter((id) => id !== hostId) };
+  const type = session.status === "live" ? "finish" : "cancel";
+  const command = { type, id: session.id, sessionId: session.id, at: now } as const;
+  return applyCommand(session, command, { actorId: SERVER_ACTOR, now });
+}
 
 /** An ended session passes to nobody: that would let a player rewrite its results. */
-async function handOver(tx: Deps, session: Session, chosenId: string | undefined): Promise<Session> {
-  const successorIds = await listSuccessorIds(tx, session);
-  const hostId = successorIds.find((id) => id === chosenId) ?? successorIds[0];
-  if (!hostId) {
-    const now = tx.now().toISOString();
-    const type = session.status === "live" ? "finish" : "cancel";
-    const command = { type, id: session.id, sessionId: session.id, at: now } as const;
-    return applyCommand(session, command, { actorId: SERVER_ACTOR, now });
-  }
-  await sendNotices(tx, [
-    {
-      profileId: hostId,
-      sessionId: session.id,
-      kind: "handover",
-      title: "You are now the host",
-      body: "The host of your session deleted their account, so it has passed to you."
-    }
-  ]);
-  return { ...session, hostId, coHostIds: session.coHostIds.filter((id) => id !== hostId) };
+async function leaveSessions(
+  tx: Deps,
+  sessions: Session[],
+  profileId: string,
+  chosen: Record<string, string>
+) {
+  const duties = sessions.filter((it) => it.hostId === profileId && isOpen(it));
+  const listSuccessorIds = await loadSuccessors(tx, duties);
+  const notices: NewNotice[] = [];
+  const left = sessions.map((session) => {
+    if (!duties.includes(session)) return forgetPerson(session, profileId);
+    const successorIds = listSuccessorIds(session);
+    const hostId = successorIds.find((id) => id === chosen[session.id]) ?? successorIds[0];
+    if (hostId) notices.push({ ...HANDOVER, profileId: hostId, sessionId: session.id });
+    return forgetPerson(handOver(session, hostId, tx.now().toISOString()), profileId);
+  });
+  await sendNotices(tx, notices);
+  return left;
 }
 
 function describePart(session: Session, profileId: string) {
   const { playerNames: _others, hostId, ...summary } = toSessionSummary(session);
   const players = session.players.filter((player) => player.profileId === profileId);
+  const isTheirs = (id: string) => players.some((player) => player.id === id);
   const games = session.rounds.flatMap((round) =>
     round.games
-      .filter((game) => players.some((player) => lineupIds(game).includes(player.id)))
+      .filter((game) => game.sideA.some(isTheirs) || game.sideB.some(isTheirs))
       .map(({ id, court, sideA, sideB, scoreA, scoreB, status }) => {
         return { id, round: round.number, court, sideA, sideB, scoreA, scoreB, status };
       })
@@ -66,10 +86,9 @@ function describePart(session: Session, profileId: string) {
 
 export const sessionPersonalData: PersonalData = {
   async listDuties(deps, profileId) {
-    const hosted = (await findSessionsOf(deps, profileId)).filter(
-      (it) => it.hostId === profileId && isOpen(it)
-    );
-    const successors = await Promise.all(hosted.map((session) => listSuccessorIds(deps, session)));
+    const rows = await deps.stores.sessionLists.listOpenHosted(profileId);
+    const hosted = rows.map(({ head, players }) => ({ ...head, players }));
+    const successors = hosted.map(await loadSuccessors(deps, hosted));
     const people = await deps.stores.profiles.findPeople([...new Set(successors.flat())]);
     const names = new Map(people.map(({ id, displayName }) => [id, displayName]));
     return hosted.map((session, index) => ({
@@ -81,20 +100,17 @@ export const sessionPersonalData: PersonalData = {
     }));
   },
 
-  gather: async (deps, profileId) => ({
-    sessions: (await findSessionsOf(deps, profileId)).map((session) => describePart(session, profileId)),
-    scoreEntries: await deps.stores.sessionLog.listEnteredBy(profileId)
-  }),
+  async gather({ stores }, profileId) {
+    const ids = await stores.sessionLists.listIdsMentioning(profileId);
+    const sessions = [];
+    for await (const batch of await stores.sessions.findInBatches(ids)) {
+      sessions.push(...batch.map((session) => describePart(session, profileId)));
+    }
+    return { sessions, scoreEntries: await stores.sessionLog.listEnteredBy(profileId) };
+  },
 
   async erase(tx, profileId, chosen) {
     const ids = await tx.stores.sessionLists.listIdsMentioning(profileId);
-    // Read again one by one, since another feature's hook may change a later session when this one is saved.
-    for (const { id } of await tx.stores.sessions.lockMany(ids)) {
-      const session = await tx.stores.sessions.find(id);
-      if (!session) continue;
-      const isDuty = session.hostId === profileId && isOpen(session);
-      const passed = isDuty ? await handOver(tx, session, chosen[id]) : session;
-      await saveSession(tx, session, forgetPerson(passed, profileId));
-    }
+    await reviseSessions(tx, ids, (batch) => leaveSessions(tx, batch, profileId, chosen));
   }
 };

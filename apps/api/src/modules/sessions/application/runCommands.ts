@@ -72,7 +72,8 @@ export async function runQueue(deps: Deps, queue: Queue) {
     if (!before) return undefined;
     const { commands } = ahead?.version === before.version ? ahead : queue;
     const { saved, log, refusals } = await workOut(tx, before, actor, commands);
-    await saveSteps(tx, before, saved, log);
+    if (saved.deltas.length > 0) await saveSteps(tx, [{ ...saved, before, log }]);
+    else await tx.stores.sessionLog.add(before.id, log);
     return { saved, refusals };
   });
 }

@@ -16,7 +16,7 @@ import {
 import type { Deps } from "../../../deps.ts";
 import { sendNotices } from "../../notices/application/notices.ts";
 import { findDueAt } from "../domain/dueAt.ts";
-import { emptyLog } from "../domain/entries.ts";
+import { emptyLog, type CommandLog } from "../domain/entries.ts";
 import { compareMembers, listMembers } from "../domain/members.ts";
 import { onlyMoveRunningScores } from "../domain/runningScores.ts";
 
@@ -67,29 +67,44 @@ export function publishSteps(deps: Deps, { session, deltas }: Saved, token: stri
   );
 }
 
-/** Stores the steps taken from a locked session, and tells everyone concerned once they commit. */
-export async function saveSteps(tx: Deps, before: Session, { session, deltas }: Saved, log = emptyLog()) {
-  if (deltas.length === 0) return tx.stores.sessionLog.add(session.id, log);
-  const token = await tx.stores.sessions.save(
-    before,
-    session,
-    findDueAt(session, tx.now().toISOString()),
-    log
-  );
-  publishSteps(tx, { session, deltas }, token);
-  const { changed, removedIds } = compareMembers(before, session);
-  if (removedIds.length > 0) tx.recheck(sessionTopic(session.id));
-  if (changed.length + removedIds.length > 0 || describeListing(before) !== describeListing(session)) {
-    announceListChange(tx, before, session);
+function announceMembers(tx: Deps, before: Session, after: Session) {
+  const { changed, removedIds } = compareMembers(before, after);
+  if (removedIds.length > 0) tx.recheck(sessionTopic(after.id));
+  if (changed.length + removedIds.length > 0 || describeListing(before) !== describeListing(after)) {
+    announceListChange(tx, before, after);
   }
-  await notifyMembers(tx, before, session);
-  if (onlyMoveRunningScores(deltas)) return;
-  for (const { sessionHooks } of tx.features) await sessionHooks?.changed?.(tx, before, session);
 }
 
-/** Saves a change that no command makes, such as new hosts, to a session that `tx` has locked. */
-export async function saveSession(tx: Deps, before: Session, after: Session) {
-  const saved = addStep({ session: before, deltas: [] }, after, []);
-  await saveSteps(tx, before, saved);
-  return saved.session;
+/** Stores the steps taken from locked sessions, and tells everyone concerned once they commit. */
+export async function saveSteps(tx: Deps, taken: (Saved & { before: Session; log: CommandLog })[]) {
+  const now = tx.now().toISOString();
+  const saves = taken.map((it) => ({ ...it, after: it.session, dueAt: findDueAt(it.session, now) }));
+  const tokens = await tx.stores.sessions.save(saves);
+  for (const save of saves) {
+    publishSteps(tx, save, tokens.get(save.after.id) ?? null);
+    announceMembers(tx, save.before, save.after);
+    await notifyMembers(tx, save.before, save.after);
+  }
+  const followed = saves.filter(({ deltas }) => !onlyMoveRunningScores(deltas));
+  if (followed.length === 0) return;
+  for (const { sessionHooks } of tx.features) await sessionHooks?.changed?.(tx, followed);
+}
+
+/** Locks sessions and makes a change that no command makes, such as new hosts. `revise` keeps their order. */
+export async function reviseSessions(
+  tx: Deps,
+  ids: string[],
+  revise: (batch: Session[]) => Session[] | Promise<Session[]>
+) {
+  for await (const batch of await tx.stores.sessions.lockInBatches(ids)) {
+    const revised = await revise(batch);
+    const taken = batch
+      .map((before, at) => ({
+        ...addStep({ session: before, deltas: [] }, revised[at] ?? before, []),
+        before,
+        log: emptyLog()
+      }))
+      .filter(({ deltas }) => deltas.length > 0);
+    if (taken.length > 0) await saveSteps(tx, taken);
+  }
 }

@@ -1,6 +1,8 @@
 import type { Session, SessionChange } from "@pickleball/shared";
-import { and, eq, inArray, sql, type SQLWrapper, type WithSubquery } from "drizzle-orm";
+import { and, eq, inArray, or, sql, type SQLWrapper, type WithSubquery } from "drizzle-orm";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 
+import { selectRows } from "../../../database/rows.ts";
 import type { Db } from "../../../database/types.ts";
 import type { CommandLog } from "../domain/entries.ts";
 import { compareMembers } from "../domain/members.ts";
@@ -9,35 +11,53 @@ import { scoreEntries, sessionCommands, sessionGames, sessionMembers, sessionRou
 /** A statement that has not been sent, or false where there is nothing to write. */
 export type Write = SQLWrapper | false;
 
-export function listMemberWrites(db: Db, before: Session | null, after: Session): Write[] {
-  const { changed, removedIds } = compareMembers(before, after);
+type Removal = { sessionId: string; removedIds: string[] };
+
+function remove(db: Db, table: PgTable & { sessionId: PgColumn }, key: PgColumn, removals: Removal[]): Write {
+  const matches = removals
+    .filter(({ removedIds }) => removedIds.length > 0)
+    .map(({ sessionId, removedIds }) => and(eq(table.sessionId, sessionId), inArray(key, removedIds)));
+  return matches.length > 0 && db.delete(table).where(or(...matches));
+}
+
+export function listMemberWrites(db: Db, changes: { before: Session | null; after: Session }[]): Write[] {
+  const compared = changes.map(({ before, after }) => ({
+    ...compareMembers(before, after),
+    sessionId: after.id,
+    sessionCreatedAt: after.createdAt
+  }));
+  const members = compared.flatMap(({ changed, sessionId, sessionCreatedAt }) =>
+    changed.map((it) => ({ ...it, sessionId, sessionCreatedAt }))
+  );
   const { sessionId, profileId } = sessionMembers;
   return [
-    removedIds.length > 0 &&
-      db.delete(sessionMembers).where(and(eq(sessionId, after.id), inArray(profileId, removedIds))),
-    changed.length > 0 &&
+    remove(db, sessionMembers, profileId, compared),
+    members.length > 0 &&
       db
         .insert(sessionMembers)
-        .values(changed.map((it) => ({ ...it, sessionId: after.id, sessionCreatedAt: after.createdAt })))
+        .select(selectRows(sessionMembers, members))
         .onConflictDoUpdate({ target: [sessionId, profileId], set: { isHost: sql`excluded.is_host` } })
   ];
 }
 
-export function listRoundWrites(db: Db, sessionId: string, change: SessionChange): Write[] {
-  const { rounds, games, removedRoundIds } = change;
+export function listRoundWrites(db: Db, changes: { sessionId: string; change: SessionChange }[]): Write[] {
+  const removals = changes.map(({ sessionId, change }) => ({
+    sessionId,
+    removedIds: change.removedRoundIds
+  }));
+  const rounds = changes.flatMap(({ sessionId, change }) =>
+    change.rounds.map((head) => ({ sessionId, id: head.id, head }))
+  );
+  const games = changes.flatMap(({ sessionId, change }) =>
+    change.games.map((game) => ({ sessionId, id: game.id, roundId: game.roundId, game }))
+  );
   return [
-    removedRoundIds.length > 0 &&
-      db
-        .delete(sessionGames)
-        .where(and(eq(sessionGames.sessionId, sessionId), inArray(sessionGames.roundId, removedRoundIds))),
-    removedRoundIds.length > 0 &&
-      db
-        .delete(sessionRounds)
-        .where(and(eq(sessionRounds.sessionId, sessionId), inArray(sessionRounds.id, removedRoundIds))),
+    remove(db, sessionGames, sessionGames.roundId, removals),
+    remove(db, sessionRounds, sessionRounds.id, removals),
     rounds.length > 0 &&
       db
         .insert(sessionRounds)
-        .values(rounds.map((head) => ({ sessionId, id: head.id, head })))
+        .select(selectRows(sessionRounds, rounds))
         .onConflictDoUpdate({
           target: [sessionRounds.sessionId, sessionRounds.id],
           set: { head: sql`excluded.head` }
@@ -45,7 +65,7 @@ export function listRoundWrites(db: Db, sessionId: string, change: SessionChange
     games.length > 0 &&
       db
         .insert(sessionGames)
-        .values(games.map((game) => ({ sessionId, id: game.id, roundId: game.roundId, game })))
+        .select(selectRows(sessionGames, games))
         .onConflictDoUpdate({
           target: [sessionGames.sessionId, sessionGames.id],
           set: { game: sql`excluded.game` }
@@ -53,10 +73,12 @@ export function listRoundWrites(db: Db, sessionId: string, change: SessionChange
   ];
 }
 
-export function listLogWrites(db: Db, sessionId: string, { commandIds, entries }: CommandLog): Write[] {
+export function listLogWrites(db: Db, logs: { sessionId: string; log: CommandLog }[]): Write[] {
+  const commands = logs.flatMap(({ sessionId, log }) => log.commandIds.map((id) => ({ sessionId, id })));
+  const entries = logs.flatMap(({ sessionId, log }) => log.entries.map((it) => ({ ...it, sessionId })));
   return [
-    commandIds.length > 0 && db.insert(sessionCommands).values(commandIds.map((id) => ({ sessionId, id }))),
-    entries.length > 0 && db.insert(scoreEntries).values(entries.map((entry) => ({ ...entry, sessionId })))
+    commands.length > 0 && db.insert(sessionCommands).select(selectRows(sessionCommands, commands)),
+    entries.length > 0 && db.insert(scoreEntries).values(entries)
   ];
 }
 

@@ -32,6 +32,19 @@ export function createSessionListStore(db: Db) {
         )
         .orderBy(desc(sessionCreatedAt), desc(sessionId))
         .limit(limit),
+    listOpenHosted: (profileId: string) =>
+      db
+        .select({ head, players })
+        .from(sessionMembers)
+        .innerJoin(sessions, eq(sessions.id, sessionId))
+        .where(
+          and(
+            eq(sessionMembers.profileId, profileId),
+            inArray(sessions.status, ["draft", "live"]),
+            sql`${head} ->> 'hostId' = ${profileId}`
+          )
+        )
+        .orderBy(desc(sessionCreatedAt)),
     /** Every session that holds the person's id, as a member or under a score. */
     async listIdsMentioning(profileId: string) {
       const rows = await db

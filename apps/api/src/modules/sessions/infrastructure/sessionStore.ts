@@ -4,13 +4,14 @@ import { and, eq, inArray, lte } from "drizzle-orm";
 import type { Db } from "../../../database/types.ts";
 import { personColumns } from "../../accounts/infrastructure/profileStore.ts";
 import { profiles } from "../../accounts/infrastructure/tables.ts";
-import type { CommandLog } from "../domain/entries.ts";
+import type { SessionSave } from "../domain/sessionSave.ts";
 import { readSessions } from "./readSessions.ts";
 import { recallState } from "./recentStates.ts";
 import { sessionGames, sessions } from "./tables.ts";
-import { insertDraft, writeChange } from "./writeSession.ts";
+import { insertDraft, writeChanges } from "./writeSession.ts";
 
 const MAX_DUE_AT_ONCE = 100;
+const MAX_READ_AT_ONCE = 20;
 
 /** The sessions that it gives are shared between requests: never change one in place. */
 export function createSessionStore(db: Db) {
@@ -26,24 +27,31 @@ export function createSessionStore(db: Db) {
     return [...known.flatMap((session) => session ?? []), ...(await readSessions(db, staleIds))];
   }
 
+  /** A long history never sits in memory whole, and other requests run between the batches. */
+  async function* loadInBatches(stamps: { id: string; stamp: string }[]) {
+    for (let from = 0; from < stamps.length; from += MAX_READ_AT_ONCE) {
+      yield await load(stamps.slice(from, from + MAX_READ_AT_ONCE));
+    }
+  }
+
   const findMany = async (ids: string[]) => (ids.length > 0 ? load(await selectStamps(ids)) : []);
   // In the order of their ids, so that two transactions can't each hold what the other waits for.
-  const lockMany = async (ids: string[]) => load(await selectStamps(ids).orderBy(sessions.id).for("update"));
+  const lockStamps = (ids: string[]) => selectStamps(ids).orderBy(sessions.id).for("update");
 
   return {
     /** In no particular order. */
     findMany,
-    lockMany,
     find: async (id: string) => (await findMany([id])).at(0),
-    lock: async (id: string) => (await lockMany([id])).at(0),
+    lock: async (id: string) => (await load(await lockStamps([id]))).at(0),
+    findInBatches: async (ids: string[]) => loadInBatches(await selectStamps(ids)),
+    lockInBatches: async (ids: string[]) => loadInBatches(await lockStamps(ids)),
     /** Those that exist, which can't then be deleted until the transaction ends. */
     holdPeople: async (ids: string[]) =>
       ids.length > 0
         ? db.select(personColumns).from(profiles).where(inArray(profiles.id, ids)).for("key share")
         : [],
     insertDraft: (draft: Session) => insertDraft(db, draft),
-    save: (before: Session, after: Session, dueAt: string | null, log: CommandLog) =>
-      writeChange(db, before, after, dueAt, log),
+    save: (saves: SessionSave[]) => writeChanges(db, saves),
     async findIdByGame(gameId: string) {
       const rows = await db
         .select({ id: sessionGames.sessionId })

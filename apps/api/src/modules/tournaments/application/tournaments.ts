@@ -1,12 +1,23 @@
-import { findRosterClash, Refusal, toTeam, toTeamSession, type NewTournament } from "@pickleball/shared";
+import {
+  cutPage,
+  findRosterClash,
+  Refusal,
+  toTeam,
+  toTeamSession,
+  type NewTournament,
+  type TimedPageQuery
+} from "@pickleball/shared";
 
 import type { Deps } from "../../../deps.ts";
 import { hostSession } from "../../sessions/application/hostSession.ts";
 
-export const listTournaments = (deps: Deps, viewerId: string) => deps.stores.tournaments.listFor(viewerId);
+export async function listTournaments(deps: Deps, viewerId: string, { cursor, limit }: TimedPageQuery) {
+  const rows = await deps.stores.tournaments.listFor(viewerId, { after: cursor, limit: limit + 1 });
+  return cutPage(rows, limit, (last) => `${last.startsAt}_${last.id}`);
+}
 
 export async function readTournament(deps: Deps, viewerId: string, id: string) {
-  const [tournament] = await deps.stores.tournaments.listFor(viewerId, id);
+  const [tournament] = await deps.stores.tournaments.listFor(viewerId, { id });
   const session = tournament && (await deps.stores.sessions.find(id));
   if (!tournament || !session) throw new Refusal("not_found", "No such tournament");
   const teams = session.teams.map((team) => {

@@ -3,11 +3,11 @@ import {
   newTournamentSchema,
   pageOf,
   scheduleTournament,
+  timedPageQuery,
   tournamentDetailSchema,
   tournamentPlanSchema,
   tournamentScheduleSchema,
-  tournamentSchema,
-  wholePage
+  tournamentSchema
 } from "@pickleball/shared";
 
 import { defineRoute } from "../../../http/route.ts";
@@ -39,8 +39,9 @@ export const tournamentRoutes = [
     path: "/tournaments",
     summary: "List the tournaments that I host or play in",
     access: "signedIn",
+    query: timedPageQuery,
     response: pageOf(tournamentSchema),
-    handle: async ({ deps, viewerId }) => wholePage(await listTournaments(deps, viewerId))
+    handle: ({ deps, viewerId, query }) => listTournaments(deps, viewerId, query)
   }),
   defineRoute({
     method: "GET",

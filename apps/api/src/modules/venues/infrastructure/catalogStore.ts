@@ -1,5 +1,7 @@
 import { getTableColumns, gt, sql } from "drizzle-orm";
+import { toSnakeCase } from "drizzle-orm/casing";
 
+import { selectRows } from "../../../database/rows.ts";
 import type { Db } from "../../../database/types.ts";
 import type { StoredVenue } from "../domain/catalog/mergeSites.ts";
 import { VenueIndex } from "../domain/search/venueIndex.ts";
@@ -9,12 +11,8 @@ import { venueColumns } from "./venueStore.ts";
 
 const { revision: _revision, ...storedColumns } = getTableColumns(venues);
 
-const toSnakeCase = (name: string) => name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
-const COLUMN_NAMES = new Map(
-  Object.keys(getTableColumns(venues)).map((field) => [field, toSnakeCase(field)])
-);
-const TAKE_NEW_VALUES = sql.raw(
-  [...COLUMN_NAMES.values()].map((name) => `${name} = excluded.${name}`).join(", ")
+const TAKE_NEW_VALUES = Object.fromEntries(
+  Object.keys(getTableColumns(venues)).map((field) => [field, sql.raw(`excluded.${toSnakeCase(field)}`)])
 );
 
 export function createCatalogStore(db: Db) {
@@ -69,16 +67,12 @@ export function createCatalogStore(db: Db) {
 
     listStored: (): Promise<StoredVenue[]> => db.select(storedColumns).from(venues).orderBy(venues.id),
 
-    /** The rows travel as one JSON value, which is several times faster than a parameter for each cell. */
     async save(changed: StoredVenue[], revision: number) {
-      const rows = changed.map((venue) =>
-        Object.fromEntries(
-          Object.entries({ ...venue, revision }).map(([field, value]) => [COLUMN_NAMES.get(field), value])
-        )
-      );
-      await db.execute(sql`
-        insert into ${venues} select * from jsonb_populate_recordset(null::${venues}, ${JSON.stringify(rows)}::text::jsonb)
-        on conflict (id) do update set ${TAKE_NEW_VALUES}`);
+      const rows = changed.map((venue) => ({ ...venue, revision }));
+      await db
+        .insert(venues)
+        .select(selectRows(venues, rows))
+        .onConflictDoUpdate({ target: venues.id, set: TAKE_NEW_VALUES });
     }
   };
 }
