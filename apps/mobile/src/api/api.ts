@@ -22,8 +22,22 @@ export async function callAsViewer<Data>({ dispatch, getState }: StoreAccess, ca
   return answer;
 }
 
-const baseQuery: BaseQueryFn<string | ServerCall, unknown, Failure> = (call, store) =>
-  callAsViewer(store, typeof call === "string" ? { path: call } : call);
+const RETRY_WAITS_MS = [1000, 2000];
+
+/** A busy server has done nothing. One that lost its database may have saved a change, so only reads go again. */
+const isWorthRetrying = ({ method = "GET" }: ServerCall, error?: Failure) =>
+  error?.status === 503 && (error.code === "busy" || method === "GET");
+
+const baseQuery: BaseQueryFn<string | ServerCall, unknown, Failure> = async (given, store) => {
+  const call = typeof given === "string" ? { path: given } : given;
+  for (const waitMs of RETRY_WAITS_MS) {
+    const answer = await callAsViewer(store, call);
+    if (!isWorthRetrying(call, answer.error)) return answer;
+    // The jitter keeps a club's phones from all returning at once.
+    await new Promise((resolve) => setTimeout(resolve, waitMs * (1 + Math.random() / 2)));
+  }
+  return callAsViewer(store, call);
+};
 
 /** Each feature adds its endpoints and tags in a file of its own. */
 export const api = createApi({
