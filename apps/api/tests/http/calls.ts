@@ -58,7 +58,7 @@ function toCommandCall([name, [rights, fields]]) {
     const refused = refusal && (REFUSAL_STATUS[refusal.code] ?? refusal.code);
     return { status, body, outcome: status < 300 ? (refused ?? OK) : status };
   };
-  return { name: `the command ${name}`, method: "POST", rights, build, send };
+  return { name: `the command ${name}`, method: "POST", isCommand: true, rights, build, send };
 }
 
 export const ROUTE_CALLS = Object.entries(WHO_MAY).map(toRouteCall);
