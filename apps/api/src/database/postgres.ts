@@ -1,18 +1,21 @@
 import { drizzle } from "drizzle-orm/node-postgres";
 import { migrate } from "drizzle-orm/node-postgres/migrator";
-import pg from "pg";
 
 import { SetupError } from "../settings.ts";
+import { HealingPool } from "./healingPool.ts";
 import { DRIZZLE_OPTIONS, MIGRATIONS } from "./options.ts";
 import type { Database } from "./types.ts";
 
 const MIGRATION_LOCK = 1;
 
 export async function openPostgres(url: string): Promise<Database> {
-  const pool = new pg.Pool({ connectionString: url, max: 20, connectionTimeoutMillis: 5000 });
-  // A dropped connection fails its own query and is replaced. Unheard, the event would end the process.
-  pool.on("error", () => {});
-  pool.on("connect", (client) => client.on("error", () => {}));
+  const pool = new HealingPool({
+    connectionString: url,
+    max: 20,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000
+  });
 
   const client = await pool.connect().catch((error: Error) => {
     throw new SetupError(`Can't reach the database at DATABASE_URL: ${error.message}`);

@@ -4,16 +4,20 @@ import type { Redis } from "ioredis";
 
 import type { Deps } from "../deps.ts";
 import { mountSocket } from "../realtime/mountSocket.ts";
+import { createBacklog } from "./backlog.ts";
 import { mountRoute } from "./mountRoute.ts";
 import { createOpenApiRoute } from "./openApi.ts";
 import { describeError } from "./problems.ts";
 import { createThrottle, TooManyRequests } from "./rateLimits.ts";
 import { mountWebApp } from "./webApp.ts";
 
+const RETRY_AFTER_SECONDS = 1;
+
 export async function mountApi(app: FastifyInstance, deps: Deps, redis?: Redis) {
   app.setErrorHandler((error, _request, reply) => {
     if (error instanceof TooManyRequests) reply.header("retry-after", error.waitSeconds);
     const [status, problem] = describeError(error, deps.reportFault);
+    if (status === 503) reply.header("retry-after", RETRY_AFTER_SECONDS);
     return reply.code(status).type("application/json").send(problem);
   });
 
@@ -31,9 +35,9 @@ export async function mountApi(app: FastifyInstance, deps: Deps, redis?: Redis) 
 
   // Scores must still go in while Redis is away. A code's tries are counted in the database.
   await app.register(rateLimit, { global: false, redis, skipOnError: true });
-  const throttle = createThrottle(app);
-  await mountSocket(app, deps, throttle);
+  const gate = { throttle: createThrottle(app), backlog: createBacklog() };
+  await mountSocket(app, deps, gate);
   const routes = deps.features.flatMap((feature) => feature.routes);
-  for (const route of [...routes, createOpenApiRoute(routes)]) mountRoute(app, deps, throttle, route);
+  for (const route of [...routes, createOpenApiRoute(routes)]) mountRoute(app, deps, gate, route);
   await mountWebApp(app, deps.settings.WEB_DIR);
 }

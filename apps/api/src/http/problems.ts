@@ -1,5 +1,7 @@
 import { Refusal, REFUSAL_STATUS, type Problem } from "@pickleball/shared";
 
+import { isOutage } from "../database/outage.ts";
+
 interface Coded {
   code?: string;
   statusCode?: number;
@@ -26,6 +28,8 @@ export function describeError(error: unknown, reportFault: (error: unknown) => v
   if (clash) return [409, { code: "conflict", message: clash }];
 
   reportFault(error);
+  if (isOutage(error))
+    return [503, { code: "database_away", message: "The server is having trouble. Try again in a moment." }];
   return [500, { code: "server_fault", message: "Something went wrong on our side. Try again." }];
 }
 

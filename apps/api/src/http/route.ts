@@ -38,6 +38,8 @@ interface RouteShape<Who extends Access, Params, Query, Body, Response, Input, R
   status?: number;
   maxBodyBytes?: number;
   limits?: RouteLimit<Input>[];
+  /** It waits on another service, whose silence must not count as backlog and close every other route. */
+  waitsOutside?: boolean;
   handle(input: Input): Promise<Result>;
 }
 

@@ -12,6 +12,9 @@ export interface Bus {
 /** Never forwarded to a phone: it makes each socket on the topic prove again that it may be there. */
 export const RECHECK = "recheck";
 
+/** Never forwarded either: a message on the topic may have been lost, so each socket on it must catch up. */
+export const MISSED = "missed";
+
 export function createLocalBus(): Bus {
   const emitter = new EventEmitter().setMaxListeners(0);
   return {

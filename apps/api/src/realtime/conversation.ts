@@ -15,11 +15,16 @@ import { findBearer } from "../modules/accounts/application/tokens.ts";
 import { createSubscriptions } from "./subscriptions.ts";
 
 const MAX_TOPICS = 64;
+const TRY_AGAIN_LATER = 1013;
 const typedSchema = z.object({ type: z.string() });
 
 export interface Line {
   send(text: string): void;
   close(code: number): void;
+  /** Closes it shortly, so that the phone comes back and catches up. */
+  renew(): void;
+  /** Refuses an action while the server is overloaded. */
+  admit(): void;
   throttle(limit: RateLimit, key: string): Promise<unknown>;
 }
 
@@ -42,7 +47,9 @@ export function createConversation(deps: Deps, line: Line) {
     onDropped(topic) {
       if (isOwn(topic)) signOut();
       else reply({ type: "error", code: "not_found", message: "There is nothing to follow here", topic });
-    }
+    },
+    onUnsure: () => line.close(TRY_AGAIN_LATER),
+    onMissed: line.renew
   });
 
   function signOut() {
@@ -55,7 +62,10 @@ export function createConversation(deps: Deps, line: Line) {
     if (greeted) throw new Refusal("conflict", "This socket has already said hello");
     greeted = true;
     if (token) {
-      const bearer = await findBearer(deps, token);
+      const bearer = await findBearer(deps, token).catch((error: unknown) => {
+        line.close(TRY_AGAIN_LATER);
+        throw error;
+      });
       if (!bearer) return signOut();
       viewer = { ...bearer, token };
       if (!(await subscriptions.add(personTopic(bearer.profileId)))) return;
@@ -84,6 +94,7 @@ export function createConversation(deps: Deps, line: Line) {
       if (!action) return control(parseInput(socketControlSchema, message));
       if (!viewer) throw new Refusal("signed_out", "Sign in first");
       const { profileId } = viewer;
+      line.admit();
       if (action.limit) await line.throttle(action.limit, profileId);
       const answer = await action.handle(deps, profileId, parseInput(action.schema, message));
       if (answer) reply(answer);

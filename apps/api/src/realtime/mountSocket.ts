@@ -3,8 +3,8 @@ import { Refusal, SOCKET_PATH } from "@pickleball/shared";
 import type { FastifyInstance, FastifyRequest } from "fastify";
 
 import type { Deps } from "../deps.ts";
+import type { Gate } from "../http/gate.ts";
 import { describeError } from "../http/problems.ts";
-import type { Throttle } from "../http/rateLimits.ts";
 import { createConversation } from "./conversation.ts";
 
 const HEARTBEAT_MS = 30_000;
@@ -13,6 +13,10 @@ const MAX_MESSAGE_BYTES = 16 * 1024;
 // A phone this far behind is cut off, and catches up over REST when it returns.
 const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
 const POLICY_VIOLATION = 1008;
+const SERVICE_RESTART = 1012;
+// Sockets that must catch up wait for the fault to settle, and then come back at about 500 a second.
+const RENEW_AFTER_MS = 1000;
+const RENEW_SPREAD_MS_EACH = 2;
 
 function readJson(text: string): unknown {
   try {
@@ -22,10 +26,16 @@ function readJson(text: string): unknown {
   }
 }
 
-function serveSocket(deps: Deps, throttle: Throttle, socket: WebSocket, request: FastifyRequest) {
+function serveSocket(deps: Deps, { throttle, backlog }: Gate, socket: WebSocket, request: FastifyRequest) {
+  let renewal: NodeJS.Timeout | undefined;
   const conversation = createConversation(deps, {
     send: (text) => (socket.bufferedAmount > MAX_UNSENT_BYTES ? socket.terminate() : socket.send(text)),
     close: (code) => socket.close(code),
+    renew() {
+      const spreadMs = request.server.websocketServer.clients.size * RENEW_SPREAD_MS_EACH;
+      renewal ??= setTimeout(() => socket.close(SERVICE_RESTART), RENEW_AFTER_MS + Math.random() * spreadMs);
+    },
+    admit: backlog.admit,
     throttle: (limit, key) => throttle(limit, key, request)
   });
   let answered = true;
@@ -43,23 +53,24 @@ function serveSocket(deps: Deps, throttle: Throttle, socket: WebSocket, request:
   socket.on("message", (data) => {
     if (++heard > MAX_MESSAGES_PER_BEAT) return socket.close(POLICY_VIOLATION, "Too many messages");
     turn = turn
-      .then(() => conversation.hear(readJson(data.toString())))
+      .then(() => backlog.track(() => conversation.hear(readJson(data.toString()))))
       .catch((error: unknown) => {
         socket.send(JSON.stringify({ type: "error", ...describeError(error, deps.reportFault)[1] }));
       });
   });
   socket.on("close", () => {
     clearInterval(heartbeat);
+    clearTimeout(renewal);
     turn = turn.then(conversation.end);
   });
 }
 
-export async function mountSocket(app: FastifyInstance, deps: Deps, throttle: Throttle) {
+export async function mountSocket(app: FastifyInstance, deps: Deps, gate: Gate) {
   await app.register(websocket, {
     options: { maxPayload: MAX_MESSAGE_BYTES },
     errorHandler: (_error, socket) => socket.terminate()
   });
-  app.get(SOCKET_PATH, { websocket: true }, (socket, request) =>
-    serveSocket(deps, throttle, socket, request)
+  app.get(SOCKET_PATH, { websocket: true, onRequest: async () => gate.backlog.admit() }, (socket, request) =>
+    serveSocket(deps, gate, socket, request)
   );
 }

@@ -1,10 +1,13 @@
 import type { Deps } from "../deps.ts";
-import { RECHECK } from "./bus.ts";
+import { MISSED, RECHECK } from "./bus.ts";
 
 interface Outlet {
   send(text: string): void;
   mayStay(topic: string): Promise<boolean>;
   onDropped(topic: string): void;
+  /** A right could not be checked, which is not the same as having lost it. */
+  onUnsure(): void;
+  onMissed(): void;
 }
 
 /** One socket's topics. While its right to one is being checked again, what arrives is held back. */
@@ -24,15 +27,23 @@ export function createSubscriptions(deps: Deps, outlet: Outlet) {
     stops.delete(topic);
   }
 
+  const clear = () => [...stops.keys()].forEach(remove);
+
   async function confirm(topic: string) {
-    const allowed = await outlet.mayStay(topic).catch(deps.reportFault);
-    if (allowed || !stops.has(topic)) return;
-    remove(topic);
-    outlet.onDropped(topic);
+    try {
+      if ((await outlet.mayStay(topic)) || !stops.has(topic)) return;
+      remove(topic);
+      outlet.onDropped(topic);
+    } catch (error) {
+      deps.reportFault(error);
+      clear();
+      outlet.onUnsure();
+    }
   }
 
   function receive(topic: string, text: string) {
     if (text === RECHECK) hold(() => confirm(topic));
+    else if (text === MISSED) outlet.onMissed();
     else if (held) hold(() => (stops.has(topic) ? outlet.send(text) : undefined));
     else outlet.send(text);
   }
@@ -52,6 +63,6 @@ export function createSubscriptions(deps: Deps, outlet: Outlet) {
     },
     recheck: (topic: string) => receive(topic, RECHECK),
     remove,
-    clear: () => [...stops.keys()].forEach(remove)
+    clear
   };
 }

@@ -3,8 +3,12 @@ import { after, test } from "node:test";
 import { personTopic, SOCKET_SIGNED_OUT } from "@pickleball/shared";
 
 import { features } from "../../src/features.ts";
+import { listFields, withField, withoutLabel } from "../http/calls.ts";
+import { listSpoilers } from "../http/spoilers.ts";
 import { createClient } from "../support/client.ts";
+import { foundClub } from "../support/club.ts";
 import { startTestServer } from "../support/testServer.ts";
+import { ask, WHO_MAY_SAY } from "./whoMaySay.ts";
 
 const admitted = new Set();
 const rooms = { routes: [], topics: { room: async (_deps, _id, viewerId) => admitted.has(viewerId) } };
@@ -50,6 +54,16 @@ test("a transaction that fails publishes nothing", async () => {
   assert.deepEqual(socket.unread, []);
 });
 
+test("a transaction sends a repeated message once", async () => {
+  const ed = await server.signUp("Ed");
+  const socket = await ed.connect();
+  await server.deps.transaction(async (tx) => {
+    for (const type of ["one", "two", "one"]) tx.publish(personTopic(ed.id), { type });
+  });
+  await socket.settle();
+  assert.deepEqual(socket.unread, [{ type: "one" }, { type: "two" }]);
+});
+
 test("a malformed message gets an error and the socket carries on", async () => {
   const socket = await server.nobody.connect();
   for (const text of ["{", "null", '{"type":"nonsense"}', '{"type":"subscribe","topic":"a b"}']) {
@@ -57,4 +71,31 @@ test("a malformed message gets an error and the socket carries on", async () => 
     assert.equal((await socket.next("error")).code, "malformed");
   }
   assert.equal((await socket.subscribe("constructor:1")).type, "error");
+});
+
+test("no valid message with one value spoiled is answered with a fault", async () => {
+  const club = await foundClub(server);
+  for (const [name, [, fields]] of Object.entries(WHO_MAY_SAY)) {
+    const socket = await club.host.connect();
+    const build = () => ({ type: withoutLabel(name), ...fields(club) });
+    for (const [path, value] of listFields(build())) {
+      const badIds =
+        path[0] === "topic"
+          ? ["x", "__proto__", "0".repeat(80)].map((id) => value.replace(/:.*/, `:${id}`))
+          : [];
+      for (const spoiler of [...listSpoilers(value), ...badIds])
+        assert.notEqual(
+          (await ask(socket, withField(build(), path, spoiler))).code,
+          "server_fault",
+          `${name} ${path}`
+        );
+    }
+  }
+});
+
+test("a message that is too large closes only its own socket", async () => {
+  const [rude, polite] = [await server.nobody.connect(), await server.nobody.connect()];
+  rude.socket.send(" ".repeat(16 * 1024 + 1));
+  await rude.closed;
+  await polite.settle();
 });

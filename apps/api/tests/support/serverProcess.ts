@@ -32,6 +32,7 @@ export async function spawnServer(environment) {
     pid: child.pid,
     readCode,
     readOutput: () => output,
+    isRunning: () => running,
     nobody: createClient(url),
     signUp: (displayName, profile?) => signUpAt(url, readCode, displayName, profile),
     close(signal = "SIGTERM") {

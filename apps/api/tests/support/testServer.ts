@@ -6,6 +6,7 @@ import { startServer } from "../../src/server.ts";
 import { readSettings } from "../../src/settings.ts";
 import { createClient, signUpAt } from "./client.ts";
 import { openTestDatabase } from "./testDatabase.ts";
+import { shareOfRedis } from "./testRedis.ts";
 
 export const makeScratchFolder = () => mkdtempSync(join(tmpdir(), "pickleball-"));
 
@@ -17,6 +18,7 @@ export async function startTestServer({ environment = {}, ...replacements } = {}
     LOG_LEVEL: "error",
     VENUE_CATALOG: "none",
     DATA_DIR,
+    REDIS_URL: shareOfRedis(),
     ...environment
   });
   const mailbox = [];

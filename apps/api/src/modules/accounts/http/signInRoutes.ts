@@ -16,6 +16,7 @@ export const signInRoutes = [
     summary: "Email a sign-in code",
     access: "anyone",
     body: codeRequestSchema,
+    waitsOutside: true,
     limits: [
       { name: "codes-per-client", ...CLIENT_ALLOWANCE },
       { name: "codes-per-address", max: 5, perSeconds: 900, by: ({ body }) => body.email }

@@ -22,8 +22,13 @@ async function settleDueSessions(deps: Deps) {
   const due = await deps.stores.sessions.listDue(deps.now().toISOString());
   for (const { id, version } of due) {
     const session = await deps.stores.sessions.find(id);
-    if (session) await settleSession(deps, session).catch(deps.reportFault);
-    await deps.stores.sessions.clearDue(id, version);
+    try {
+      if (session) await settleSession(deps, session);
+      await deps.stores.sessions.clearDue(id, version);
+    } catch (error) {
+      // It stays due, or a moment without the database would leave the courts waiting for good.
+      deps.reportFault(error);
+    }
   }
 }
 
