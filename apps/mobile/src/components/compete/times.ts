@@ -1,9 +1,11 @@
+import { formatTime } from "@/components/ui/formatTime";
+
 const CLOCK = { hour: "numeric", minute: "2-digit" } as const;
 
-export const showClock = (instant: string) => new Date(instant).toLocaleTimeString(undefined, CLOCK);
+export const showClock = (instant: string) => formatTime(instant, CLOCK);
 
 export const showDayAndClock = (instant: string) =>
-  new Date(instant).toLocaleString(undefined, { weekday: "short", month: "short", day: "numeric", ...CLOCK });
+  formatTime(instant, { weekday: "short", month: "short", day: "numeric", ...CLOCK });
 
 /** The first such weekday after today, at the given time on this phone's clock. */
 export function findNextWeekday(weekday: number, hour: number, minute = 0) {

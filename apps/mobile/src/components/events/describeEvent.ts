@@ -1,8 +1,10 @@
 import type { PostedEvent } from "@pickleball/shared";
 
+import { formatTime } from "@/components/ui/formatTime";
+
 /** In the device's time zone, which it names, since the reader may be travelling. */
 export const describeStart = (instant: string | number) =>
-  new Date(instant).toLocaleString(undefined, {
+  formatTime(instant, {
     weekday: "short",
     month: "short",
     day: "numeric",

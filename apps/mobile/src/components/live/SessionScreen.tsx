@@ -1,6 +1,6 @@
 import { indexSessionNames } from "@pickleball/shared";
 import { useLocalSearchParams } from "expo-router";
-import { useState, type ReactNode } from "react";
+import { memo, useMemo, useState, type ReactNode } from "react";
 
 import { Button, Empty, Loading, Screen } from "@/components/ui";
 import { useSession } from "@/hooks/session/useSession";
@@ -14,11 +14,34 @@ const ABSENCES = {
   offline: { icon: "wifi-off", title: "Not on this phone yet", hint: "It will load when you have a signal." }
 } as const;
 
+const SteadyTabs = memo(SessionTabs);
+
+/** Holds the open sheet apart from the session, so that opening one doesn't draw the courts again. */
+function LiveSession({ state }: { state: ReturnType<typeof useSession> & Pick<Live, "session"> }) {
+  const commands = useSessionCommands(state.session.id);
+  const [sheet, open] = useState<ReactNode>(null);
+  const live = useMemo((): Live => {
+    const close = () => open(null);
+    return {
+      ...state,
+      ...commands,
+      nameOf: indexSessionNames(state.session),
+      open,
+      close,
+      submit: async (intent) => void ((await commands.attempt(intent)) && close())
+    };
+  }, [state, commands]);
+  return (
+    <LiveContext value={live}>
+      <SteadyTabs />
+      {sheet}
+    </LiveContext>
+  );
+}
+
 export function SessionScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const state = useSession(id);
-  const commands = useSessionCommands(id);
-  const [sheet, open] = useState<ReactNode>(null);
   const { session, status } = state;
 
   if (!session) {
@@ -34,20 +57,5 @@ export function SessionScreen() {
       </Screen>
     );
   }
-  const close = () => open(null);
-  const live: Live = {
-    ...state,
-    ...commands,
-    session,
-    nameOf: indexSessionNames(session),
-    open,
-    close,
-    submit: async (intent) => void ((await commands.attempt(intent)) && close())
-  };
-  return (
-    <LiveContext value={live}>
-      <SessionTabs />
-      {sheet}
-    </LiveContext>
-  );
+  return <LiveSession state={{ ...state, session }} />;
 }

@@ -1,5 +1,7 @@
 import type { Game, GameRules, SessionPlayer } from "@pickleball/shared";
 
+import { formatTime } from "@/components/ui/formatTime";
+
 import type { Live } from "./LiveContext";
 
 export const countOf = (count: number, noun: string) => `${count} ${noun}${count === 1 ? "" : "s"}`;
@@ -21,9 +23,7 @@ export function describeEntry(
   entry: Pick<Game, "enteredBy" | "enteredAt">,
   name?: string | null
 ) {
-  const time =
-    entry.enteredAt &&
-    new Date(entry.enteredAt).toLocaleTimeString([], { hour: "numeric", minute: "2-digit" });
+  const time = entry.enteredAt && formatTime(entry.enteredAt, { hour: "numeric", minute: "2-digit" });
   return `by ${name ?? nameEnterer(live, entry.enteredBy)}${time ? ` at ${time}` : ""}`;
 }
 

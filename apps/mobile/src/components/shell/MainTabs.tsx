@@ -6,6 +6,8 @@ import { showUnread, useChats } from "@/hooks/chat/useChats";
 import { font, TAB_BAR_HEIGHT, usePalette } from "@/theme";
 import { useRoom } from "@/theme/useRoom";
 
+import { pauseWhenHidden } from "./HiddenPause";
+
 const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: "index", title: "Home", icon: "home" },
   { name: "courts", title: "Venues", icon: "map-pin" },
@@ -21,6 +23,7 @@ export function MainTabs() {
   const { isTablet } = useRoom();
   return (
     <Tabs
+      screenLayout={pauseWhenHidden}
       screenOptions={{
         headerShown: false,
         sceneStyle: { backgroundColor: palette.background },

@@ -1,7 +1,16 @@
 import { Children, type ReactNode } from "react";
-import { View, type ViewProps } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { useRoom } from "@/theme/useRoom";
+
+import { useGradual } from "./Gradual";
+
+// In a browser these become classes. Inline styles are worked out again at every render.
+const styles = StyleSheet.create({
+  grow: { flex: 1 },
+  row: { flexDirection: "row", alignItems: "center" },
+  wrap: { flexWrap: "wrap" }
+});
 
 interface Props extends ViewProps {
   gap?: number;
@@ -10,23 +19,21 @@ interface Props extends ViewProps {
 }
 
 export function Column({ gap = 12, grow, style, ...rest }: Props) {
-  return <View style={[{ gap }, grow && { flex: 1 }, style]} {...rest} />;
+  return <View style={[{ gap }, grow && styles.grow, style]} {...rest} />;
 }
 
-export function Row({ gap = 8, wrap, style, ...rest }: Props & { wrap?: boolean }) {
-  const flexWrap = wrap ? "wrap" : "nowrap";
-  return (
-    <Column gap={gap} style={[{ flexDirection: "row", alignItems: "center", flexWrap }, style]} {...rest} />
-  );
+export function Row({ gap = 8, wrap, grow, style, ...rest }: Props & { wrap?: boolean }) {
+  return <View style={[styles.row, { gap }, wrap && styles.wrap, grow && styles.grow, style]} {...rest} />;
 }
 
 /** Its children in two columns on a `wide` Screen that has the room, and in one otherwise. */
 export function Columns({ gap = 16, children }: { gap?: number; children: ReactNode }) {
   const { fitsTwoColumns } = useRoom();
+  const shown = useGradual(children, fitsTwoColumns ? 8 : 3);
   return (
     <View style={{ flexDirection: "row", flexWrap: "wrap", rowGap: gap, marginHorizontal: -gap / 2 }}>
       {Children.map(
-        children,
+        shown,
         (child) =>
           child && (
             <View style={{ gap, width: fitsTwoColumns ? "50%" : "100%", paddingHorizontal: gap / 2 }}>
