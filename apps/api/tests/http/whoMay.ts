@@ -80,6 +80,7 @@ export const WHO_MAY = {
   "POST /auth/passkey/options": [ANYONE],
   "POST /auth/passkey": [ANYONE, answerPasskey],
   "POST /auth/sign-out": [SIGNED_IN, () => ({ body: { everywhere: true } })],
+  "GET /auth/accounts/:id": [ANYONE, the("host")],
   "GET /me": [SIGNED_IN],
   "PUT /me": [SIGNED_IN, () => ({ body: { displayName: "Ann", skill: 3.5, homeLat: 41.9, homeLng: -87.6 } })],
   "DELETE /me": [SIGNED_IN, (club) => ({ body: { successors: { [club.group.id]: club.player.id } } })],
@@ -143,6 +144,7 @@ export const WHO_MAY = {
   "GET /players/recent": [SIGNED_IN],
 
   "POST /events": [HOST, (club) => ({ body: { sessionId: club.draft.id, ...posting(club) } })],
+  "PUT /events/:id": [HOST_OF_PUBLIC, (club) => ({ id: club.event.id, body: posting(club) })],
   "GET /events": [SIGNED_IN, () => ({ query: { ...page, near, list: "nearby" } })],
   "GET /events (mine)": [SIGNED_IN, () => ({ query: { list: "mine" } })],
   "GET /events (at my venues)": [SIGNED_IN, () => ({ query: { list: "myVenues" } })],

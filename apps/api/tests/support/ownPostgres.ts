@@ -9,17 +9,18 @@ import { POSTGRES_URL } from "./testDatabase.ts";
 
 const DEBIAN_HOME = "/usr/lib/postgresql";
 const versions = existsSync(DEBIAN_HOME) ? readdirSync(DEBIAN_HOME) : [];
-const programs = [...process.env.PATH.split(":"), ...versions.map((it) => join(DEBIAN_HOME, it, "bin"))].find(
-  (folder) => existsSync(join(folder, "initdb"))
-);
+export const postgresPrograms = [
+  ...process.env.PATH.split(":"),
+  ...versions.map((it) => join(DEBIAN_HOME, it, "bin"))
+].find((folder) => existsSync(join(folder, "initdb")));
 
-export const lacksOwnPostgres = !(POSTGRES_URL && programs) && "needs TEST_DATABASE_URL and initdb";
+export const lacksOwnPostgres = !(POSTGRES_URL && postgresPrograms) && "needs TEST_DATABASE_URL and initdb";
 
 function run(program, ...args) {
   // PostgreSQL refuses to run as root.
   const [file, ...rest] = [
     ...(process.getuid() === 0 ? ["runuser", "-u", "postgres", "--"] : []),
-    join(programs, program),
+    join(postgresPrograms, program),
     ...args
   ];
   return promisify(execFile)(file, rest, { cwd: tmpdir() });
