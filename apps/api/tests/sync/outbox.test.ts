@@ -128,6 +128,15 @@ test("the cache keeps the latest 20 sessions", async () => {
   assert.equal(phone.storage.rows.size, 21);
 });
 
+test("the cache keeps fewer of the largest sessions, to leave room for the outbox", async () => {
+  const { phone, id } = await startGame();
+  const small = phone.client.find(id);
+  const rounds = Array(600).fill(small.rounds[0]);
+  const sessions = Array.from({ length: 6 }, () => ({ ...small, rounds, id: randomUUID() }));
+  await phone.answer(reply({ sessions }));
+  assert.deepEqual(Object.values(phone.ledger.read().confirmed), sessions.slice(2));
+});
+
 test("notices that came while away are each raised once, without the courts that have passed", async () => {
   const notice = (id, kind, minutesAgo, sessionId = "one") => ({
     id,

@@ -11,6 +11,10 @@ import {
 } from "@pickleball/shared";
 
 export const MAX_CACHED_SESSIONS = 20;
+/** About 2 MB. A browser stores 5 MB and Android 6, and the outbox must always fit. */
+const MAX_CACHED_GAMES = 2400;
+
+const countGames = ({ rounds }: Session) => rounds.reduce((sum, round) => sum + round.games.length, 0);
 
 export interface RefusedEntry {
   command: OutboxCommand;
@@ -85,8 +89,12 @@ function withoutPerson(state: SyncState, profileId: string): SyncState {
 
 export function withConfirmed(state: SyncState, session: Session): SyncState {
   const { [session.id]: old, ...others } = state.confirmed;
-  const idle = Object.keys(others).filter((id) => !state.outbox.some((command) => command.sessionId === id));
-  for (const id of idle.reverse().slice(MAX_CACHED_SESSIONS - 1)) delete others[id];
+  const idle = Object.values(others).filter(({ id }) => !state.outbox.some((it) => it.sessionId === id));
+  let games = countGames(session);
+  for (const [newerCount, other] of idle.reverse().entries()) {
+    games += countGames(other);
+    if (newerCount + 1 >= MAX_CACHED_SESSIONS || games > MAX_CACHED_GAMES) delete others[other.id];
+  }
   const formerIds = new Set(session.players.filter((player) => player.former).map((player) => player.id));
   const deletedIds = (old?.players ?? []).flatMap(
     (player) => (formerIds.has(player.id) && player.profileId) || []

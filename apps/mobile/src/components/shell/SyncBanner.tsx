@@ -13,7 +13,7 @@ const countEntries = (count: number) => (count === 1 ? "1 entry" : `${count} ent
 
 /** What the server doesn't have yet. A refused entry stays here until its owner dismisses it. */
 export function SyncBanner() {
-  const { waiting, refused, isUnsaved, retry, dismiss } = useSyncReport();
+  const { waiting, refused, isUnsaved, describe, retry, dismiss } = useSyncReport();
   const [isOpen, setOpen] = useState(false);
   const hasEntries = waiting.length + refused.length > 0;
   if (isOpen && !hasEntries) setOpen(false);
@@ -49,16 +49,16 @@ export function SyncBanner() {
           footer={waiting.length > 0 && <Button label="Try now" icon="refresh-cw" onPress={() => retry()} />}
         >
           <RowGroup>
-            {refused.map(({ id, text, reason }) => (
+            {refused.map(({ command, refusal }) => (
               <ListRow
-                key={id}
-                title={text}
-                detail={reason}
-                trailing={<Button kind="quiet" label="Dismiss" onPress={() => dismiss([id])} />}
+                key={command.id}
+                title={describe(command)}
+                detail={refusal.message}
+                trailing={<Button kind="quiet" label="Dismiss" onPress={() => dismiss([command.id])} />}
               />
             ))}
-            {waiting.slice(-WAITING_SHOWN).map(({ id, text }) => (
-              <ListRow key={id} icon="clock" title={text} />
+            {waiting.slice(-WAITING_SHOWN).map((command) => (
+              <ListRow key={command.id} icon="clock" title={describe(command)} />
             ))}
           </RowGroup>
         </Sheet>

@@ -5,11 +5,15 @@ import { useSelector } from "react-redux";
 import { mergeSummaries, type SessionListKind } from "../../sync/mergeSummaries";
 import { useSyncClient } from "../../sync/SyncContext";
 import type { SyncRoot } from "../../sync/syncSlice";
+import type { SyncState } from "../../sync/syncState";
+
+const holdsSameSessions = (one: SyncState, other: SyncState) =>
+  one.confirmed === other.confirmed && one.outbox === other.outbox;
 
 /** My sessions, with those that only this phone knows of. With no signal, the cached ones. */
 export function useSessionList(kind: SessionListKind) {
   const { link, catchUpAll } = useSyncClient();
-  const sync = useSelector((root: SyncRoot) => root.sync);
+  const sync = useSelector((root: SyncRoot) => root.sync, holdsSameSessions);
   const [listed, setListed] = useState<Page<SessionSummary>>();
   const [isError, setIsError] = useState(false);
   const latestLoad = useRef(0);
