@@ -19,6 +19,10 @@ export const commands: Record<string, Command> = {
     summary: "Serve the API and the web app (the default)",
     load: () => import("./serve.ts")
   },
+  demo: {
+    summary: "Serve a sample club, on this machine only, and keep nothing",
+    load: () => import("./demo.ts")
+  },
   backup: {
     usage: "[FILE]",
     summary: "Save everything to a new file, or with - to standard output",

@@ -19,6 +19,10 @@ export function stopOnSignal(close: () => Promise<unknown>, mostSeconds = MOST_C
   process.on("SIGINT", stop).on("SIGTERM", stop);
 }
 
+/** Passkeys need a host name, so the loopback address is shown by its name. */
+export const announceReady = (url: string) =>
+  console.log(`Pickleball Organizer is ready at ${url.replace("127.0.0.1", "localhost")}`);
+
 export async function run({ settings }: Invocation) {
   const { DATABASE_URL, DATA_DIR, DRAIN_SECONDS } = settings;
   const server = await startServer(settings);
@@ -31,6 +35,5 @@ export async function run({ settings }: Invocation) {
   }, DRAIN_SECONDS + MOST_CLOSING_SECONDS);
 
   if (!DATABASE_URL) console.log(`Data is kept in ${DATA_DIR}`);
-  // Passkeys need a host name, so the loopback address is shown by its name.
-  console.log(`Pickleball Organizer is ready at ${server.url.replace("127.0.0.1", "localhost")}`);
+  announceReady(server.url);
 }

@@ -5,8 +5,8 @@ import { shippedPath } from "../../src/paths.ts";
 import { createClient, eventually, signUpAt } from "./client.ts";
 
 /** The server as an operator runs it: its own process, on files or PostgreSQL, with codes on the console. */
-export async function spawnServer(environment) {
-  const child = spawn(process.execPath, ["--import", "tsx", "apps/api/src/main.ts"], {
+export async function spawnServer(environment, words = []) {
+  const child = spawn(process.execPath, ["--import", "tsx", "apps/api/src/main.ts", ...words], {
     cwd: shippedPath(""),
     env: { PATH: process.env.PATH, PORT: "0", VENUE_CATALOG: "none", ...environment }
   });
