@@ -23,7 +23,9 @@ test("with no signal, a quick start ends with its score sheet in the share sheet
   await tap("See results");
   await see("Winner");
   await tap("Share");
-  fireEvent(await screen.findByTestId("poster", { includeHiddenElements: true }), "layout");
+  fireEvent(await screen.findByTestId("poster", { includeHiddenElements: true }), "layout", {
+    nativeEvent: { layout: { height: 600 } }
+  });
   await waitFor(() =>
     expect(shareAsync).toHaveBeenCalledWith(
       "file:///cache/sheet.png",

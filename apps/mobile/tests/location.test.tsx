@@ -8,7 +8,7 @@ import { ANN, openApp, see, tap } from "./support/openApp";
 
 jest.mock("expo-location", () => ({
   Accuracy: { Balanced: 3, High: 4 },
-  hasServicesEnabledAsync: jest.fn(),
+  getProviderStatusAsync: jest.fn(),
   getForegroundPermissionsAsync: jest.fn(),
   requestForegroundPermissionsAsync: jest.fn(),
   getCurrentPositionAsync: jest.fn()
@@ -31,7 +31,7 @@ const routes = {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  device.hasServicesEnabledAsync.mockResolvedValue(true);
+  device.getProviderStatusAsync.mockResolvedValue({ locationServicesEnabled: true });
   device.getForegroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
   device.getCurrentPositionAsync.mockResolvedValue({
     coords: { latitude: 26.109437, longitude: -81.763219 }
@@ -86,7 +86,7 @@ test("a refusal for good offers Settings, and permission given there is noticed 
 });
 
 test("location services that are off are named", async () => {
-  device.hasServicesEnabledAsync.mockResolvedValue(false);
+  device.getProviderStatusAsync.mockResolvedValue({ locationServicesEnabled: false });
   await askForLocation({ granted: true });
   await see(/Location services are off/);
 });
@@ -118,4 +118,14 @@ test("a build with no Maps key draws the map from outlines", async () => {
   });
   await tap(PARK.name);
   await see("Naples, FL · 8 courts");
+});
+
+test("an Android phone with only GPS uses it, and is not asked to turn on more", async () => {
+  device.getProviderStatusAsync.mockResolvedValue({ locationServicesEnabled: true, networkAvailable: false });
+  await askForLocation({ granted: true });
+  await see("Near your location");
+  expect(device.getCurrentPositionAsync).toHaveBeenCalledWith({
+    accuracy: Location.Accuracy.High,
+    mayShowUserSettingsDialog: false
+  });
 });

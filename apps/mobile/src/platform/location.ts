@@ -14,14 +14,17 @@ export async function isLocationAllowed(): Promise<boolean> {
 export async function locateDevice(precise = false): Promise<LocationOutcome> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
-    if (!(await Location.hasServicesEnabledAsync())) return { status: "servicesOff" };
+    const { locationServicesEnabled, networkAvailable } = await Location.getProviderStatusAsync();
+    if (!locationServicesEnabled) return { status: "servicesOff" };
     // A request can pause the app, and every return to the foreground takes a fix: ask only if we must.
     const held = await Location.getForegroundPermissionsAsync();
     const permission = held.granted ? held : await Location.requestForegroundPermissionsAsync();
     if (!permission.granted) return { status: permission.canAskAgain ? "denied" : "blocked" };
     const fix = await Promise.race([
       Location.getCurrentPositionAsync({
-        accuracy: precise ? Location.Accuracy.High : Location.Accuracy.Balanced
+        accuracy: precise || networkAvailable === false ? Location.Accuracy.High : Location.Accuracy.Balanced,
+        // Android would offer its network location at each return to the app, also the return from that offer.
+        mayShowUserSettingsDialog: false
       }),
       new Promise<null>((resolve) => (timer = setTimeout(() => resolve(null), FIX_TIMEOUT_MS)))
     ]);

@@ -1,34 +1,48 @@
 import type { Notice } from "@pickleball/shared";
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as Notifications from "expo-notifications";
 import { AppState, Platform } from "react-native";
 
 const CHANNEL_ID = "sessions";
+const ASKED_KEY = "askedToNotify";
 
+/** Android shows no prompt until the app has a channel. */
+async function openChannel() {
+  if (Platform.OS !== "android") return;
+  const importance = Notifications.AndroidImportance.HIGH;
+  await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name: "Courts and scores", importance });
+}
+
+/** Asks once. Android reports "denied" before it has ever asked, so the status can't tell whether we have. */
 export async function askToNotify() {
-  // Android asks nothing until the app has a channel.
-  if (Platform.OS === "android") {
-    const importance = Notifications.AndroidImportance.HIGH;
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, { name: "Courts and scores", importance });
-  }
-  const { status } = await Notifications.getPermissionsAsync();
-  if (status === Notifications.PermissionStatus.UNDETERMINED) await Notifications.requestPermissionsAsync();
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted || !canAskAgain || (await AsyncStorage.getItem(ASKED_KEY))) return;
+  await openChannel();
+  await Notifications.requestPermissionsAsync();
+  await AsyncStorage.setItem(ASKED_KEY, "true");
 }
 
 /** While the app is in front it shows its own message instead. */
 export async function raiseNotification({ id, kind, title, body, sessionId }: Notice) {
   if (AppState.currentState === "active") return;
+  await openChannel();
   await Notifications.scheduleNotificationAsync({
     // A session's newest court takes the place of its last one.
     identifier: kind === "next_court" ? `court:${sessionId}` : id,
-    content: { title, body, data: { sessionId } },
+    content: { title, body, sound: true, data: { sessionId } },
     trigger: Platform.OS === "android" ? { channelId: CHANNEL_ID } : null
   });
 }
 
 export function onNotificationOpened(openSession: (sessionId: string) => void) {
-  const subscription = Notifications.addNotificationResponseReceivedListener(({ notification }) => {
-    const sessionId = notification.request.content.data?.sessionId;
-    if (typeof sessionId === "string") openSession(sessionId);
-  });
+  function follow(tap: Notifications.NotificationResponse | null) {
+    const sessionId = tap?.notification.request.content.data?.sessionId;
+    if (typeof sessionId !== "string") return;
+    Notifications.clearLastNotificationResponse();
+    openSession(sessionId);
+  }
+  // The tap that started the app came before there was anyone to hear it.
+  follow(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(follow);
   return () => subscription.remove();
 }

@@ -5,6 +5,11 @@ export const ExpoSpeechRecognitionModule = {
   isRecognitionAvailable: () => true,
   getPermissionsAsync: jest.fn(allow),
   requestPermissionsAsync: jest.fn(allow),
+  setAudioSessionActiveIOS: jest.fn(),
+  addListener(name, handler) {
+    handlers[name] = handler;
+    return { remove() {} };
+  },
   start: jest.fn(),
   stop: jest.fn(),
   abort: jest.fn()

@@ -15,3 +15,17 @@ jest.mock("expo-secure-store", () => {
 });
 jest.mock("@/platform/serverUrl", () => ({ SERVER_URL: "https://server.test" }));
 jest.mock("react-native-passkeys", () => ({ isSupported: () => true, create: jest.fn(), get: jest.fn() }));
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { HIGH: 6 },
+  getPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  requestPermissionsAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(() => null),
+  clearLastNotificationResponse: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} }))
+}));
+
+// Android's date and time dialogs, which the library looks up as it loads.
+for (const name of ["RNCDatePicker", "RNCTimePicker", "RNCMaterialDatePicker", "RNCMaterialTimePicker"])
+  jest.requireActual("react-native").NativeModules[name] = {};

@@ -1,5 +1,4 @@
 import { explainRanking, indexSessionNames, rankSession, type Session } from "@pickleball/shared";
-import { useRef } from "react";
 import { View } from "react-native";
 
 import { FigureTable } from "@/components/standings/FigureTable";
@@ -7,6 +6,7 @@ import { listStandingFigures } from "@/components/standings/StandingsTable";
 import { Column, Row, Text } from "@/components/ui";
 import { usePalette } from "@/theme";
 
+import { OffscreenPicture } from "./OffscreenPicture";
 import { ResultsHead } from "./ResultsHead";
 import { RoundResults } from "./RoundResults";
 
@@ -22,11 +22,9 @@ function deal<Item>(items: readonly Item[], hands: number) {
   );
 }
 
-/** The whole sheet, laid out off the screen to be photographed. A long night gets wider, not only taller. */
+/** The whole sheet, to be photographed. A long night gets wider, not only taller. */
 export function ResultsPoster({ session, onReady }: { session: Session; onReady(view: View): void }) {
   const palette = usePalette();
-  const view = useRef<View>(null);
-  const isTaken = useRef(false);
   const rows = rankSession(session);
   const nameOf = indexSessionNames(session);
   const explanation = explainRanking(session.format, session.teamSchedule);
@@ -35,19 +33,9 @@ export function ResultsPoster({ session, onReady }: { session: Session; onReady(
   const roundColumns = deal(session.rounds, wanted);
   const width = roundColumns.length * (COLUMN_WIDTH + GAP) + GAP;
 
-  function photographOnce() {
-    if (isTaken.current) return;
-    isTaken.current = true;
-    requestAnimationFrame(() => view.current && onReady(view.current));
-  }
-
   return (
-    <View aria-hidden style={{ position: "absolute", top: 0, left: -2 * width, width }}>
+    <OffscreenPicture width={width} onReady={onReady}>
       <View
-        ref={view}
-        testID="poster"
-        collapsable={false}
-        onLayout={photographOnce}
         style={{
           gap: GAP,
           padding: GAP,
@@ -82,6 +70,6 @@ export function ResultsPoster({ session, onReady }: { session: Session; onReady(
           {explanation}
         </Text>
       </View>
-    </View>
+    </OffscreenPicture>
   );
 }

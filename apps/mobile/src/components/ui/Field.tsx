@@ -1,11 +1,13 @@
 import type { ReactNode, Ref } from "react";
 import { TextInput, type TextInputProps } from "react-native";
 
+import { useAnnouncement } from "@/platform/useAnnouncement";
 import { corner, font, MOST_FONT_SCALE, target, usePalette } from "@/theme";
 import { scaleText } from "@/theme/fontScale";
 
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
+import { useEchoedText } from "./useEchoedText";
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -19,6 +21,8 @@ export interface FieldProps extends TextInputProps {
 
 export function Field({ label, hideLabel, hint, error, trailing, style, ...rest }: FieldProps) {
   const palette = usePalette();
+  const text = useEchoedText(rest);
+  useAnnouncement(error);
   return (
     <Column gap={4}>
       {!hideLabel && (
@@ -52,6 +56,7 @@ export function Field({ label, hideLabel, hint, error, trailing, style, ...rest 
             MOST_FONT_SCALE
           )}
           {...rest}
+          {...text}
         />
         {trailing}
       </Row>

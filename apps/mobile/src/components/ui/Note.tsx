@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { useAnnouncement } from "@/platform/useAnnouncement";
 import { corner, usePalette } from "@/theme";
 
 import { Icon } from "./Icon";
@@ -23,6 +24,7 @@ interface Props {
 /** A message that stays beside what it is about, such as why a save failed. */
 export function Note({ text, tone = "muted", action }: Props) {
   const palette = usePalette();
+  useAnnouncement(tone === "danger" ? text : null);
   if (!text) return null;
   const borderColor = tone === "muted" ? palette.border : palette[tone];
   return (

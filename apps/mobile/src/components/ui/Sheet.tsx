@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useBackInSheet } from "@/platform/useSystemBack";
@@ -10,6 +10,7 @@ import { Button, IconButton } from "./Button";
 import { Column, Row } from "./Layout";
 import { Note } from "./Note";
 import { SheetPanel } from "./SheetPanel";
+import { SheetWindow } from "./SheetWindow";
 import { Text } from "./Text";
 import { Toasts } from "./Toasts";
 import { UnsavedCount, useLeaving } from "./Unsaved";
@@ -31,7 +32,7 @@ interface SheetProps {
   children?: ReactNode;
 }
 
-/** Open while it is rendered. iOS shows one at a time: replace it, or render the next one inside it. */
+/** Open while it is rendered. A sheet that opens over it goes among its children. */
 export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
@@ -40,7 +41,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const [footerHeight, setFooterHeight] = useState(0);
   useBackInSheet(tryToLeave);
   return (
-    <Modal
+    <SheetWindow
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -107,7 +108,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
       </UnsavedCount>
       <Toasts floor={bottom + (footer && !isTablet ? footerHeight : 0)} />
       {question && <ConfirmSheet {...question} />}
-    </Modal>
+    </SheetWindow>
   );
 }
 

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 
 import { explainFailure } from "@/api/failure";
+import { useAnnouncement } from "@/platform/useAnnouncement";
 import { corner, PAGE_PADDING, usePalette } from "@/theme";
 
 import { Icon } from "./Icon";
@@ -40,6 +41,7 @@ function ToastNote({
   floor
 }: Pick<ToastConfigParams<unknown>, "type" | "text1"> & { floor?: number }) {
   const palette = usePalette();
+  useAnnouncement(text1);
   const ofPage = useSyncExternalStore(watchFloor, () => pageFloor);
   return (
     <View

@@ -1,5 +1,6 @@
 import { Button, Card, Note, Row, Text } from "@/components/ui";
 import { useSpokenScore } from "@/hooks/useSpokenScore";
+import { useAnnouncement } from "@/platform/useAnnouncement";
 
 const MESSAGES: Record<string, string> = {
   denied: "The microphone is off for this app. Tap the score in instead.",
@@ -18,6 +19,9 @@ interface Props {
 export function VoiceScore({ rules, sideNames, onConfirm }: Props) {
   const { voice, hold, release, swap } = useSpokenScore(rules);
   const hasMic = voice.step !== "denied" && voice.step !== "unavailable";
+  useAnnouncement(
+    voice.step === "heard" ? `${sideNames[0]} ${voice.score[0]}, ${sideNames[1]} ${voice.score[1]}` : null
+  );
   return (
     <>
       {voice.step === "heard" && (
