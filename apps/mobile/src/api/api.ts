@@ -4,6 +4,7 @@ import { SERVER_URL } from "@/platform/serverUrl";
 import { tokenRefused, type AccountState } from "@/store/account";
 import { reachabilityChanged } from "@/store/connection";
 
+import { CACHE_TAGS } from "./cacheTags";
 import { callServer, type ServerCall } from "./callServer";
 import type { Failure } from "./failure";
 
@@ -39,12 +40,12 @@ const baseQuery: BaseQueryFn<string | ServerCall, unknown, Failure> = async (giv
   return callAsViewer(store, call);
 };
 
-/** Each feature adds its endpoints and tags in a file of its own. */
+/** Each feature adds its endpoints in a file of its own. */
 export const api = createApi({
   baseQuery,
   refetchOnReconnect: true,
   refetchOnMountOrArgChange: true,
-  tagTypes: [] as string[],
+  tagTypes: CACHE_TAGS,
   endpoints: () => ({})
 });
 
