@@ -1,6 +1,7 @@
 import { skillSchema } from "../common/index.ts";
 import { playerNameSchema } from "../session/index.ts";
 import { splitRows, type PastedRow } from "./rows.ts";
+import { mayBeTitle } from "./titles.ts";
 
 export const MAX_PASTED_LENGTH = 30_000;
 
@@ -82,7 +83,10 @@ export function readPastedPlayers(text: string, { isTyped = false } = {}): Paste
   const { rows, skipped, hasHeader } = splitRows(text);
   const list: PastedList = {
     players: [],
-    notes: skipped.map(({ line }) => `Line ${line}: left out, as it is above the header`)
+    notes: skipped.map(
+      ({ line, cells }) =>
+        `Line ${line}: left out "${cells.filter(Boolean).join(", ").slice(0, 40)}", as it looks like a title`
+    )
   };
   const people = hasHeader
     ? rows
@@ -93,6 +97,12 @@ export function readPastedPlayers(text: string, { isTyped = false } = {}): Paste
   );
   for (const row of people) readRow(row, numbered, hasHeader, list);
 
+  const [first] = list.players;
+  if (first?.skill === null && !hasHeader && mayBeTitle(rows)) {
+    list.notes.push(
+      `Line ${rows[0]?.line}: "${first.name}" was read as a player. Take it out if it is a title`
+    );
+  }
   const hasColumns =
     rows.length > 1 && rows.every((row) => row.cells.filter((it) => LETTER.test(it)).length > 1);
   if (hasColumns && !hasHeader) {

@@ -1,3 +1,5 @@
+import { countTitleRows } from "./titles.ts";
+
 export interface PastedRow {
   line: number;
   cells: string[];
@@ -6,6 +8,8 @@ export interface PastedRow {
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/g;
 /** Where commas also part the cells, only one in "Ann 3,5" is a decimal point. */
 const DECIMAL_COMMA = /(\p{L}[ (:–-]+\d),(\d\d?)(?![\d.])/gu;
+/** As a spreadsheet shows a cell whose format is Scientific. */
+const EXPONENT = /\b\d(?:[.,]\d+)?e[+-]?\d\d?\b/gi;
 const NUMBERING = /(^|\s)#?\d{1,3}(?:\)|[.:](?!\d)|\s?[-–](?=\s))/g;
 
 const COLUMN_NAMES = {
@@ -21,6 +25,7 @@ function splitCells(line: string) {
     (match[1]?.replace(/""/g, '"') ?? match[2] ?? "")
       .replace(/[\s\p{Cc}]+/gu, " ")
       .trim()
+      .replace(EXPONENT, (written) => String(Number(written.replace(",", "."))))
       .replace(/^(\d),(\d+)$/, "$1.$2")
   );
 }
@@ -45,11 +50,12 @@ export function splitRows(text: string): { rows: PastedRow[]; skipped: PastedRow
   const headerAt = rows.findIndex(readHeader);
   const header = rows[headerAt] && readHeader(rows[headerAt]);
   if (!header) {
-    const unnumbered = rows.map(({ line, cells }) => ({
+    const listAt = countTitleRows(rows);
+    const unnumbered = rows.slice(listAt).map(({ line, cells }) => ({
       line,
       cells: cells.flatMap((cell) => cell.replace(NUMBERING, "\n").split("\n")).map((cell) => cell.trim())
     }));
-    return { rows: unnumbered, skipped: [], hasHeader: false };
+    return { rows: unnumbered, skipped: rows.slice(0, listAt), hasHeader: false };
   }
   const people = rows
     .slice(headerAt + 1)

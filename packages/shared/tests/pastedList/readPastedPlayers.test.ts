@@ -12,6 +12,10 @@ const SAME_LIST = {
   commas: "Ann Lee 3.5, Bo, Zoë O'Neil 4,",
   "a sentence": "Ann Lee (3.5), Bo, and Zoë O'Neil (4)",
   numbering: "Tuesday:\n1. Ann Lee - 3.5\n2) Bo ✅\n3.Zoë O'Neil: 4.0+\n4.",
+  "a title over numbers": "Who's in?\nRiverside Park\n1. Ann Lee 3.5\n2. Bo\n3. Zoë O'Neil 4",
+  "a title over bullets": "Riverside Park\n- Ann Lee 3.5\n- Bo\n- Zoë O'Neil 4",
+  "a title about the occasion": "Open play\nTuesday, Jan 5, 7:30pm\nAnn Lee 3.5\nBo\nZoë O'Neil 4",
+  "skills in exponent form": "Ann Lee\t3.50E+00\nBo\t\nZoë O'Neil\t4,0e0",
   "numbering on one line": "1. Ann Lee 3.5 2. Bo 3. Zoë O'Neil 4.0",
   "full-width digits": "Ann Lee ３．５，Bo，Zoë O'Neil ４",
   bullets: "• Ann Lee 3,5\n- Bo\n* Zoë O'Neil 4,0",
@@ -38,6 +42,25 @@ test("two people with one name stay two people", () => {
 
 test("a word in the skill column is not a player", () => {
   assert.deepEqual(read("Name,Level\nAnn,beginner\nBo,4"), ["Ann", "Bo=4"]);
+});
+
+test("a title that is left out is named, and a line that could be one is asked about", () => {
+  assert.match(readPastedPlayers("Friday doubles\nAnn\nBo").notes[0], /^Line 1: left out "Friday doubles"/);
+  assert.match(
+    readPastedPlayers("Riverside Park\n\nAnn\nBo").notes[0],
+    /"Riverside Park" was read as a player/
+  );
+});
+
+test("a lone cell over a table is asked about", () => {
+  assert.match(readPastedPlayers("Riverside\nAnn,3.5\nBo,4").notes[0], /"Riverside" was read as a player/);
+});
+
+test("a player is not taken for a title", () => {
+  assert.deepEqual(read("Ann\n2. Bo\n3. Cy"), ["Ann", "Bo", "Cy"]);
+  assert.deepEqual(read("Ann\nSunday Okoro\nBo"), ["Ann", "Sunday Okoro", "Bo"]);
+  assert.deepEqual(read("1. Sunday Okoro\n2. Bo"), ["Sunday Okoro", "Bo"]);
+  assert.deepEqual(read("Sunday Okoro"), ["Sunday Okoro"]);
 });
 
 test("a quoted name keeps its comma", () => {

@@ -1,7 +1,7 @@
-import { readPastedPlayers } from "@pickleball/shared";
-import { useMemo } from "react";
+import { MAX_SESSION_PLAYERS, readPastedPlayers } from "@pickleball/shared";
+import { useMemo, useState } from "react";
 
-import { Button, Field, Note, Section, Sheet, Text } from "@/components/ui";
+import { Button, Chip, Field, Note, Row, Section, Sheet } from "@/components/ui";
 
 import type { Candidate } from "./pickedPlayer";
 
@@ -17,7 +17,9 @@ interface Props {
 }
 
 export function PasteListSheet({ text, onChangeText, findLimit, onAdd, onClose }: Props) {
-  const { players, notes } = useMemo(() => readPastedPlayers(text), [text]);
+  const { players: read, notes } = useMemo(() => readPastedPlayers(text), [text]);
+  const [unticked, setUnticked] = useState<number[]>([]);
+  const players = read.filter((_, index) => !unticked.includes(index));
   const limit = findLimit(players.length);
   const more = notes.length > MOST_NOTES ? [`and ${notes.length - MOST_NOTES} more`] : [];
   return (
@@ -44,15 +46,31 @@ export function PasteListSheet({ text, onChangeText, findLimit, onAdd, onClose }
         autoFocus
         autoCorrect={false}
         value={text}
-        onChangeText={onChangeText}
+        onChangeText={(next) => {
+          setUnticked([]);
+          onChangeText(next);
+        }}
         style={{ height: 132 }}
       />
       <Note tone="next" text={[...notes.slice(0, MOST_NOTES), ...more].join("\n")} />
-      {players.length > 0 && !limit && (
-        <Section title="Preview">
-          {players.map(({ name, skill }, index) => (
-            <Text key={index}>{skill ? `${name} · skill ${skill.toFixed(1)}` : name}</Text>
-          ))}
+      {read.length > 0 && read.length <= MAX_SESSION_PLAYERS && (
+        <Section title="Tap anyone to leave them out">
+          <Row wrap>
+            {read.map(({ name, skill }, index) => {
+              const isIn = !unticked.includes(index);
+              return (
+                <Chip
+                  key={index}
+                  icon={isIn ? "check" : "slash"}
+                  label={skill ? `${name} · skill ${skill.toFixed(1)}` : name}
+                  chosen={isIn}
+                  onPress={() =>
+                    setUnticked(isIn ? [...unticked, index] : unticked.filter((it) => it !== index))
+                  }
+                />
+              );
+            })}
+          </Row>
         </Section>
       )}
     </Sheet>
