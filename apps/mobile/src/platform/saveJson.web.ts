@@ -1,7 +1,9 @@
+import { downloadFile } from "./downloadFile";
+
 export async function saveJson(value: unknown) {
-  const href = URL.createObjectURL(new Blob([JSON.stringify(value, null, 2)], { type: "application/json" }));
-  Object.assign(document.createElement("a"), { href, download: "pickleball-my-data.json" }).click();
-  setTimeout(() => URL.revokeObjectURL(href), 60_000);
+  downloadFile(
+    new File([JSON.stringify(value, null, 2)], "pickleball-my-data.json", { type: "application/json" })
+  );
 }
 
 /** A browser keeps no copy besides the download itself. */
