@@ -63,6 +63,7 @@ test("four friends start in six taps, share their sheet offline, and find it aft
   const image = await readFile(await download.path());
   assert.equal(image.toString("latin1", 1, 4), "PNG");
   assert.ok(image.readUInt32BE(20) > image.readUInt32BE(16), "the picture holds the whole sheet");
+  assert.ok(image.readUInt32BE(16) >= 1200, "the picture is sharp on a plain monitor");
 
   await server.close("SIGKILL");
   server = await spawnServer({ DATA_DIR, PORT: new URL(server.url).port });
@@ -88,7 +89,10 @@ test("a fifth player on a single court is refused", async () => {
 
 test("a pasted list becomes a themed night that a spectator follows until the link is revoked", async () => {
   const phone = await startWizard(/Americano/);
-  await phone.fill("List of players", "1. Ann 3.5\n2. Bo\n\nCy, Di, Ed, Flo, Gus, Hal, Ivy");
+  await phone.fill(
+    "List of players",
+    "Who's in?\n1. Ann 3.5\n2. Bo\n\nCy, Di, Ed, Flo, Gus, Hal, Ivy"
+  );
   await phone.see("Ann · skill 3.5");
   await phone.tap("Add 9 players");
   await phone.tap("Next");
@@ -111,7 +115,7 @@ test("a pasted list becomes a themed night that a spectator follows until the li
   await spectator.see("This link is not shared");
 });
 
-test("a team rally has a step that names the teams", async () => {
+test("a team rally names its teams in the last of four steps", async () => {
   const phone = await startWizard(/Team rally/);
   await phone.fill("List of players", "Ann, Bo, Cy, Di, Ed, Flo, Gus, Hal");
   await phone.tap("Add 8 players");
@@ -119,7 +123,7 @@ test("a team rally has a step that names the teams", async () => {
   await phone.fill("Name of team 1", "Dinkers");
   await phone.tap("Ed", "checkbox");
   await phone.tap("Hal", "checkbox");
-  await phone.tap("Next");
+  await phone.see("Step 4 of 4");
   await phone.tap("Start");
   await phone.see("Dinkers");
   await phone.see("Ann & Hal");

@@ -46,6 +46,8 @@ export const PAGE_WIDTH = 680;
 export const WIDE_PAGE_WIDTH = 1120;
 export const TAB_BAR_HEIGHT = 60;
 export const MOST_FONT_SCALE = 2;
+/** For titles and tabs, which stay in view and so take their room from everything else. */
+export const PINNED_FONT_SCALE = 1.3;
 
 export const font = { regular: "Barlow-Medium", bold: "Barlow-Bold" };
 

@@ -2,7 +2,18 @@ import { router } from "expo-router";
 
 import { HomeEvents, JoinActions } from "@/components/events/HomeEvents";
 import { playAgainPath } from "@/components/setup/playAgainPath";
-import { Button, Card, Column, Empty, ListRow, Loading, RowGroup, Screen, Section } from "@/components/ui";
+import {
+  Button,
+  Card,
+  Column,
+  Columns,
+  Empty,
+  ListRow,
+  Loading,
+  RowGroup,
+  Screen,
+  Section
+} from "@/components/ui";
 import { useSessionList } from "@/hooks/session/useSessionList";
 import { useMe } from "@/hooks/useMe";
 
@@ -17,52 +28,63 @@ export function HomeScreen() {
   const past = useSessionList("past");
   const last = past.items.find((it) => it.hostId === me.id && it.status === "finished");
   return (
-    <Screen place="tab" title="Home">
-      {active.items.length > 0 && (
-        <Section title="Active sessions">
-          {active.items.map((session) => (
-            <ActiveSessionCard key={session.id} session={session} />
-          ))}
-        </Section>
-      )}
-      <Column gap={8}>
-        <Button kind="primary" icon="zap" label="Quick start" onPress={() => router.push("/quick-start")} />
-        <Button icon="plus" label="New session" onPress={() => router.push("/new-session")} />
-        <JoinActions />
-        {last && (
-          <Card style={{ paddingVertical: 0 }}>
-            <ListRow
-              icon="repeat"
-              title="Same people as last time"
-              detail={listSomeNames(last)}
-              onPress={() => router.push(playAgainPath(last))}
+    <Screen wide place="tab" title="Home">
+      <Columns>
+        <>
+          {active.items.length > 0 && (
+            <Section title="Active sessions">
+              {active.items.map((session) => (
+                <ActiveSessionCard key={session.id} session={session} />
+              ))}
+            </Section>
+          )}
+          <Column gap={8}>
+            <Button
+              kind="primary"
+              icon="zap"
+              label="Quick start"
+              onPress={() => router.push("/quick-start")}
             />
-          </Card>
-        )}
-      </Column>
-      <HomeEvents />
-      {past.items.length > 0 && (
-        <Section
-          title="Past sessions"
-          action={<Button kind="quiet" label="See all" onPress={() => router.push("/history")} />}
-        >
-          <RowGroup>
-            {past.items.slice(0, PAST_SHOWN).map((session) => (
-              <PastSessionRow key={session.id} session={session} />
+            <Button icon="plus" label="New session" onPress={() => router.push("/new-session")} />
+            <JoinActions />
+            {last && (
+              <Card style={{ paddingVertical: 0 }}>
+                <ListRow
+                  icon="repeat"
+                  title="Same people as last time"
+                  detail={listSomeNames(last)}
+                  onPress={() => router.push(playAgainPath(last))}
+                />
+              </Card>
+            )}
+          </Column>
+        </>
+        <>
+          <HomeEvents />
+          {past.items.length > 0 && (
+            <Section
+              title="Past sessions"
+              action={<Button kind="quiet" label="See all" onPress={() => router.push("/history")} />}
+            >
+              <RowGroup>
+                {past.items.slice(0, PAST_SHOWN).map((session) => (
+                  <PastSessionRow key={session.id} session={session} />
+                ))}
+              </RowGroup>
+            </Section>
+          )}
+          {active.items.length + past.items.length === 0 &&
+            (past.isLoading ? (
+              <Loading />
+            ) : (
+              <Empty
+                icon="sun"
+                title={past.isError ? "No sessions on this phone" : "No sessions yet"}
+                hint="Quick start is for two to four people on one court. New session has every format."
+              />
             ))}
-          </RowGroup>
-        </Section>
-      )}
-      {active.items.length + past.items.length === 0 &&
-        (past.isLoading ? (
-          <Loading />
-        ) : (
-          <Empty
-            icon="sun"
-            title={past.isError ? "No sessions on this phone" : "No sessions yet"}
-            hint="Quick start is for two to four people on one court. New session has every format."
-          />
-        ))}
+        </>
+      </Columns>
     </Screen>
   );
 }

@@ -6,11 +6,15 @@ export const titleOf = ({ theme, format }: Pick<SessionSummary, "theme" | "forma
 export const dayOf = ({ startedAt, createdAt }: Pick<SessionSummary, "startedAt" | "createdAt">) =>
   new Date(startedAt ?? createdAt).toLocaleDateString(undefined, { dateStyle: "medium" });
 
+const ROOM_FOR_NAMES = 32;
+
 export function listSomeNames({ playerNames, playerCount }: SessionSummary) {
-  const others = playerCount - playerNames.length;
-  return playerCount === 0
-    ? "No players yet"
-    : playerNames.join(", ") + (others > 0 ? ` and ${others} more` : "");
+  if (playerCount === 0) return "No players yet";
+  const shown = playerNames.filter(
+    (_, index) => index === 0 || playerNames.slice(0, index + 1).join(", ").length <= ROOM_FOR_NAMES
+  );
+  const others = playerCount - shown.length;
+  return shown.join(", ") + (others > 0 ? ` and ${others} more` : "");
 }
 
 export const describeRound = (round: number, limit: number | null) =>

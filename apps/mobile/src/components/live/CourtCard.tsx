@@ -1,6 +1,7 @@
 import { canScoreGame, isGameOver, type Game } from "@pickleball/shared";
 
-import { Badge, Card, Column, IconButton, Row, Text, Touchable } from "@/components/ui";
+import { Badge, Card, Column, IconButton, Row, TapArea, Text } from "@/components/ui";
+import { target } from "@/theme";
 
 import { GameSides } from "./GameSides";
 import { useLive } from "./LiveContext";
@@ -52,12 +53,13 @@ export function CourtCard({ game, compact }: { game: Game; compact?: boolean }) 
         />
       </Row>
       {canScore ? (
-        <Touchable
-          aria-label={`${verb} ${sideName("A")} against ${sideName("B")}, ${describeScore(game)}`}
+        <TapArea
+          style={{ minHeight: target.other }}
+          label={`${verb} ${sideName("A")} against ${sideName("B")}, ${describeScore(game)}`}
           onPress={() => open(<ScoreSheet game={game} />)}
         >
           {sides}
-        </Touchable>
+        </TapArea>
       ) : (
         sides
       )}

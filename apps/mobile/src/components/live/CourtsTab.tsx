@@ -5,7 +5,7 @@ import { Button, Chip, Row, Section, Text } from "@/components/ui";
 import { CourtCard } from "./CourtCard";
 import { useLive } from "./LiveContext";
 import { OwnPlace } from "./OwnPlace";
-import { SessionStandings } from "./SessionStandings";
+
 import { NextRoundSheet } from "./sheets/Confirmations";
 import { PlayerSheet } from "./sheets/PlayerSheet";
 import { describeRules } from "./wording";
@@ -52,8 +52,8 @@ export function CourtsTab() {
       />
       <Sidelined title="Joining next round" ids={idsOf("waiting")} />
       <Sidelined title="Resting" ids={idsOf("resting")} />
-      {isOneCourt && <SessionStandings />}
-      {isHost && !isRoundComplete(round) && (
+
+      {isHost && !isOneCourt && !isRoundComplete(round) && (
         <Button
           icon="skip-forward"
           label="Next round"

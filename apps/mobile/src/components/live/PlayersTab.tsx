@@ -41,7 +41,8 @@ export function PlayersTab() {
         );
       })}
       <Text variant="small" tone="muted">
-        Counts include the current round. Partners are different partners. Tap a name for more.
+        Sat counts sit-outs, and Partners counts each person once. This round is included. Tap a name for
+        more.
       </Text>
     </>
   );

@@ -5,7 +5,8 @@ import { useState } from "react";
 import { describeRound, titleOf } from "@/components/home/sessionWords";
 import { playAgainPath } from "@/components/setup/playAgainPath";
 import { describeMinutes } from "@/components/setup/setupWords";
-import { Button, IconButton, Note, Screen, TabStrip } from "@/components/ui";
+import { Button, Columns, IconButton, Note, Screen, TabStrip } from "@/components/ui";
+import { useRoom } from "@/theme/useRoom";
 
 import { CourtsTab } from "./CourtsTab";
 import { DraftRoster } from "./DraftRoster";
@@ -38,7 +39,9 @@ export function SessionTabs() {
   const { session, isHost, open } = live;
   const { now, minutesLeft } = useSessionClock(session);
   const [wanted, setWanted] = useState<Tab>("Courts");
-  const tabs = TABS[session.status];
+  // A tablet keeps the standings beside every view.
+  const { fitsTwoColumns } = useRoom();
+  const tabs = TABS[session.status].filter((it) => it !== "Standings" || !fitsTwoColumns);
   const tab = tabs.includes(wanted) ? wanted : tabs[0];
   const Body = tab && VIEWS[tab];
   const action = findMainAction(live, now);
@@ -53,6 +56,8 @@ export function SessionTabs() {
 
   return (
     <Screen
+      wide={tab !== undefined}
+      view={tab === "Courts" ? `round ${session.rounds.length}` : tab}
       title={titleOf(session)}
       subtitle={subtitle.filter(Boolean).join(" · ")}
       actions={
@@ -76,7 +81,14 @@ export function SessionTabs() {
       {session.status === "draft" && <DraftRoster />}
       {session.status === "cancelled" && <Note text="This session was cancelled. Its games count nowhere." />}
       {Body && isHost && <HostAlerts />}
-      {Body && <Body />}
+      {Body && (
+        <Columns>
+          <Body />
+          {(fitsTwoColumns || (tab === "Courts" && session.format === "single_court")) && (
+            <SessionStandings />
+          )}
+        </Columns>
+      )}
       {isHost && session.endedAt && (
         <Button icon="rotate-cw" label="Play again" onPress={() => router.push(playAgainPath(session))} />
       )}

@@ -1,14 +1,9 @@
-import { SKILL_LEVELS } from "@pickleball/shared";
 import { useState } from "react";
 
-import { IconButton, ListRow, RowGroup, Segments, Sheet } from "@/components/ui";
+import { IconButton, ListRow, RowGroup, Sheet } from "@/components/ui";
 
 import { describeCandidate, type PickedPlayer } from "./pickedPlayer";
-
-const SKILLS = [
-  ...SKILL_LEVELS.map((value) => ({ value, label: value.toFixed(1) })),
-  { value: null, label: "Not rated" }
-];
+import { SkillChoice } from "./SkillChoice";
 
 interface Props {
   players: PickedPlayer[];
@@ -44,7 +39,7 @@ export function PickedList({ players, onChange }: Props) {
       </RowGroup>
       {rated && (
         <Sheet title={rated.name} onClose={() => setRated(null)}>
-          <Segments<number | null> label="Skill" options={SKILLS} value={rated.skill} onChange={rate} />
+          <SkillChoice value={rated.skill} onChange={rate} />
         </Sheet>
       )}
     </>

@@ -1,17 +1,17 @@
 import { findPlayerLimit, readPastedPlayers } from "@pickleball/shared";
 import { useImperativeHandle, useState, type Ref } from "react";
 
-import { Button, Chip, Column, Field, ListRow, Row, RowGroup, Section, Unsaved } from "@/components/ui";
+import { Button, Chip, Column, Field, Row, Section, Unsaved } from "@/components/ui";
 import { useSuggestions } from "@/hooks/setup/useSuggestions";
 import { newId } from "@/platform/newId";
 
+import { CandidateRows } from "./CandidateRows";
 import { GroupPickSheet } from "./GroupPickSheet";
 import { PasteListSheet } from "./PasteListSheet";
 import { PickedList } from "./PickedList";
-import { describeCandidate, type Candidate, type PickedPlayer } from "./pickedPlayer";
+import { type Candidate, type PickedPlayer } from "./pickedPlayer";
 
 const FEW_RECENT = 6;
-const MOST_MEMBERS = 5;
 
 export interface PlayerPickerHandle {
   /** Call it before moving on. It adds a name that is still in the box and gives the list, or null to stay. */
@@ -38,6 +38,8 @@ export function PlayerPicker({ players, onChange, findLimit = findSessionLimit, 
   const [showsGroups, setShowsGroups] = useState(false);
   const [showsAll, setShowsAll] = useState(false);
   const { me, recent, members } = useSuggestions(typed, [...present, ...players]);
+
+  const last = players.at(-1);
 
   function change(next: PickedPlayer[]) {
     setError(null);
@@ -79,7 +81,12 @@ export function PlayerPicker({ players, onChange, findLimit = findSessionLimit, 
       <Unsaved when={(typed + pasted).trim() !== ""} />
       <Field
         label="Player name"
-        placeholder="A guest, or search members"
+        // The list is under the keyboard, so this is where an add shows.
+        hint={
+          last
+            ? `${last.name} is in, which makes ${players.length}.`
+            : "Type a guest's name, or search members."
+        }
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="next"
@@ -92,17 +99,7 @@ export function PlayerPicker({ players, onChange, findLimit = findSessionLimit, 
         onSubmitEditing={addTyped}
         trailing={<Button label="Add" icon="plus" onPress={addTyped} />}
       />
-      <RowGroup>
-        {members.slice(0, MOST_MEMBERS).map((member) => (
-          <ListRow
-            key={member.profileId}
-            icon="user-plus"
-            title={member.name}
-            detail={describeCandidate(member)}
-            onPress={() => addSearched([member])}
-          />
-        ))}
-      </RowGroup>
+      <CandidateRows found={members} onPick={(member) => addSearched([member])} />
       <Row wrap>
         {me && <Chip icon="user" label="Add me" onPress={() => add([me])} />}
         <Chip icon="users" label="From a group" onPress={() => setShowsGroups(true)} />

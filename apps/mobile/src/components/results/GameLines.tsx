@@ -1,6 +1,8 @@
-import { Column, Row, Text } from "@/components/ui";
+import type { Game } from "@pickleball/shared";
 
-export interface NamedSide {
+import { Column, Divider, Row, Text } from "@/components/ui";
+
+interface NamedSide {
   team: string | null;
   names: string[];
   score: number;
@@ -8,42 +10,57 @@ export interface NamedSide {
 
 interface Props {
   sides: [NamedSide, NamedSide];
-  status: "scheduled" | "playing" | "final" | "void";
+  status: Game["status"];
+  /** Large gives each name a line of its own, to be read from across a court. */
   size: "small" | "large";
 }
 
-/** A game by names alone, a side to a line. */
+export function nameSides(game: Game, nameOf: (id: string) => string): Props["sides"] {
+  return [
+    { team: game.teamA && nameOf(game.teamA), names: game.sideA.map(nameOf), score: game.scoreA },
+    { team: game.teamB && nameOf(game.teamB), names: game.sideB.map(nameOf), score: game.scoreB }
+  ];
+}
+
+/** Both sides of a game with their scores. */
 export function GameLines({ sides, status, size }: Props) {
-  const hasScore = status === "final" || status === "playing";
-  const best = Math.max(...sides.map((side) => side.score));
-  return (
-    <Column gap={size === "large" ? 8 : 2} style={{ flexGrow: 1, flexShrink: 1 }}>
-      {sides.map(({ team, names, score }, index) => {
-        const hasWon = status === "final" && score === best;
-        const tone = hasWon || status === "playing" || status === "scheduled" ? "text" : "muted";
-        const players = names.join(" & ");
-        return (
-          <Row key={index} gap={12}>
-            <Column gap={0} grow>
-              <Text variant={size === "large" ? "heading" : hasWon ? "strong" : "body"} tone={tone}>
-                {team ?? players}
-              </Text>
-              {team !== null && (
-                <Text variant="small" tone="muted">
-                  {players}
-                </Text>
-              )}
-            </Column>
-            <Text
-              variant={size === "large" ? "score" : "heading"}
-              tone={hasWon ? "accentText" : tone}
-              style={{ flexShrink: 0 }}
-            >
-              {hasScore ? score : "–"}
+  const isLarge = size === "large";
+
+  function drawSide({ team, names, score }: NamedSide, other: NamedSide) {
+    const hasWon = status === "final" && score > other.score;
+    const tone = status === "void" || (status === "final" && !hasWon) ? "muted" : "text";
+    const players = names.join(" & ");
+    const lines = team ? [team] : isLarge ? names : [players];
+    return (
+      <Row gap={12}>
+        <Column gap={isLarge ? 2 : 0} grow>
+          {lines.map((line, index) => (
+            <Text key={index} variant={isLarge ? "heading" : hasWon ? "strong" : "body"} tone={tone}>
+              {line}
             </Text>
-          </Row>
-        );
-      })}
+          ))}
+          {team && team !== players && (
+            <Text variant="small" tone="muted">
+              {players}
+            </Text>
+          )}
+        </Column>
+        <Text
+          variant={isLarge ? "score" : "heading"}
+          tone={hasWon ? "accentText" : status === "playing" ? "text" : "muted"}
+          style={{ flexShrink: 0 }}
+        >
+          {status === "void" ? "–" : score}
+        </Text>
+      </Row>
+    );
+  }
+
+  return (
+    <Column gap={isLarge ? 6 : 2}>
+      {drawSide(sides[0], sides[1])}
+      {isLarge && <Divider />}
+      {drawSide(sides[1], sides[0])}
     </Column>
   );
 }

@@ -7,7 +7,7 @@ import { dayOf, titleOf } from "@/components/home/sessionWords";
 import { playAgainPath } from "@/components/setup/playAgainPath";
 import { SessionGate } from "@/components/setup/SessionGate";
 import { StandingsTable } from "@/components/standings/StandingsTable";
-import { Button, Empty, IconButton, Note, Row, Screen, toastFailure } from "@/components/ui";
+import { Button, Columns, Empty, IconButton, Note, Row, Screen, toastFailure } from "@/components/ui";
 import { shareImage } from "@/platform/shareImage";
 import { corner } from "@/theme";
 
@@ -29,6 +29,7 @@ function Results({ session, ownId }: { session: Session; ownId?: string }) {
 
   return (
     <Screen
+      wide
       title="Results"
       actions={
         <>
@@ -63,19 +64,25 @@ function Results({ session, ownId }: { session: Session; ownId?: string }) {
         </Row>
       }
     >
-      <ResultsHead session={session} rows={rows} />
-      {isCancelled && <Note tone="next" text="This session was cancelled, so its games count nowhere." />}
-      {canShare && (
-        <StandingsTable
-          rows={rows}
-          explanation={explainRanking(session.format, session.teamSchedule)}
-          ownId={ownId}
-        />
-      )}
-      {session.rounds.length === 0 && <Empty icon="file-text" title="No games were played" />}
-      {session.rounds.map((round) => (
-        <RoundResults key={round.id} round={round} nameOf={nameOf} />
-      ))}
+      <Columns>
+        <>
+          <ResultsHead session={session} rows={rows} />
+          {isCancelled && <Note tone="next" text="This session was cancelled, so its games count nowhere." />}
+          {canShare && (
+            <StandingsTable
+              rows={rows}
+              explanation={explainRanking(session.format, session.teamSchedule)}
+              ownId={ownId}
+            />
+          )}
+        </>
+        <>
+          {session.rounds.length === 0 && <Empty icon="file-text" title="No games were played" />}
+          {session.rounds.map((round) => (
+            <RoundResults key={round.id} round={round} nameOf={nameOf} />
+          ))}
+        </>
+      </Columns>
       {isSharing && <ResultsPoster session={session} onReady={share} />}
     </Screen>
   );

@@ -2,7 +2,7 @@ import type { Game, Round } from "@pickleball/shared";
 
 import { Column, RowGroup, Section, Text } from "@/components/ui";
 
-import { GameLines } from "./GameLines";
+import { GameLines, nameSides } from "./GameLines";
 
 function remarkOn({ status, ending }: Game) {
   if (status === "final") return ending === "forfeit" ? " · Forfeit" : "";
@@ -10,11 +10,6 @@ function remarkOn({ status, ending }: Game) {
 }
 
 export function RoundResults({ round, nameOf }: { round: Round; nameOf(id: string): string }) {
-  const name = (teamId: string | null, ids: string[], score: number) => ({
-    team: teamId && nameOf(teamId),
-    names: ids.map(nameOf),
-    score
-  });
   return (
     <Section title={`Round ${round.number}`}>
       <RowGroup>
@@ -23,11 +18,7 @@ export function RoundResults({ round, nameOf }: { round: Round; nameOf(id: strin
           .map((game) => (
             <Column key={game.id} gap={2} style={{ paddingVertical: 10 }}>
               <Text variant="small" tone="muted">{`Court ${game.court}${remarkOn(game)}`}</Text>
-              <GameLines
-                size="small"
-                status={game.status}
-                sides={[name(game.teamA, game.sideA, game.scoreA), name(game.teamB, game.sideB, game.scoreB)]}
-              />
+              <GameLines size="small" status={game.status} sides={nameSides(game, nameOf)} />
             </Column>
           ))}
       </RowGroup>

@@ -11,7 +11,7 @@ import {
 } from "@pickleball/shared";
 import { useWindowDimensions } from "react-native";
 
-import { Button, Column, goBack, IconButton, Screen, Text } from "@/components/ui";
+import { Button, Column, goBack, Screen, Text } from "@/components/ui";
 import { useSessionCommands } from "@/hooks/session/useSessionCommands";
 import { useScreenAwake } from "@/platform/useScreenAwake";
 import { PAGE_PADDING } from "@/theme";
@@ -55,11 +55,9 @@ export function Scoreboard({ session, round, game }: { session: Session; round: 
 
   const panel = (side: 0 | 1) => (
     <SidePanel
-      names={sides[side].join(" & ")}
+      names={sides[side]}
       points={now.score[side]}
-      serve={
-        !now.over && now.serving === side ? `${sides[side][now.server]} serves from the ${now.from}` : null
-      }
+      serve={!now.over && now.serving === side ? now : null}
       onWin={now.over ? undefined : () => keep({ winners: [...record.winners, side] })}
     />
   );
@@ -80,9 +78,11 @@ export function Scoreboard({ session, round, game }: { session: Session; round: 
             onPress={() => keep({ winners: record.winners.slice(0, -1) })}
           />
         ) : (
-          <IconButton
+          <Button
+            kind="quiet"
             icon="repeat"
-            label="Let the other side serve first"
+            label="Serve"
+            aria-label="Let the other side serve first"
             onPress={() => keep({ firstServe: record.firstServe === 0 ? 1 : 0 })}
           />
         )
@@ -95,11 +95,15 @@ export function Scoreboard({ session, round, game }: { session: Session; round: 
         style={{ flexDirection: width > height ? "row" : "column", padding: PAGE_PADDING, paddingTop: 0 }}
       >
         {panel(0)}
-        <Column gap={0} aria-live="polite" style={{ justifyContent: "center", minWidth: 180 }}>
+        <Column
+          gap={0}
+          aria-live="polite"
+          style={{ justifyContent: "center", minWidth: 180, paddingHorizontal: 8 }}
+        >
           <Text variant="score" center allowFontScaling={false} style={{ fontSize: 56, lineHeight: 62 }}>
             {now.over ? "Game" : now.call}
           </Text>
-          <Text variant="heading" tone={hint ? "next" : "muted"} center>
+          <Text variant="heading" tone={hint ? "next" : "muted"} center maxFontSizeMultiplier={1.2}>
             {hint ?? (now.over ? "Save it, or undo" : "Tap who won the rally")}
           </Text>
         </Column>

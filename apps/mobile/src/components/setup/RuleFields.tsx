@@ -60,7 +60,7 @@ export function RuleFields({ settings, onChange }: Props) {
       {!isTeamRally && <LimitFields settings={settings} onChange={onChange} />}
       <Toggle
         label="Auto-advance"
-        detail="Draw the next round when the last score is in"
+        detail="The last score draws the next round"
         value={settings.autoAdvance}
         onChange={(autoAdvance) => onChange({ autoAdvance })}
       />

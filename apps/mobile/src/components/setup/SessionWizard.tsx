@@ -17,7 +17,7 @@ const TITLES = {
   format: "Pick a format",
   rules: "Set the rules",
   players: "Add players",
-  teams: "Make the teams",
+
   review: "Ready to play"
 };
 type Step = keyof typeof TITLES;
@@ -30,19 +30,23 @@ export function SessionWizard({ copied }: SetupScreenProps) {
   const [failedWith, setFailedWith] = useState<unknown>();
   const picker = useRef<PlayerPickerHandle>(null);
 
-  const steps = (Object.keys(TITLES) as Step[]).filter((it) => it !== "teams" || format === "team_rally");
+  const hasTeams = format === "team_rally";
+  const steps = Object.keys(TITLES) as Step[];
   const index = steps.indexOf(step);
   const findLimit = (count: number) => findPlayerLimit(format, count);
-  const save = (start: boolean) => saving.run(form, start).then(() => setFailedWith(form));
+
   const problems: Partial<Record<Step, string | null>> = {
     players: findLimit(form.players.length),
-    teams: form.teams.some((team) => !team.name.trim()) ? "Give each team a name" : null
+    review: hasTeams && form.teams.some((team) => !team.name.trim()) ? "Give each team a name" : null
   };
+
+  const save = (start: boolean) =>
+    !problems.review && saving.run(form, start).then(() => setFailedWith(form));
 
   function goTo(next: Step) {
     const players = step === "players" ? picker.current?.settle() : form.players;
     if (!players) return;
-    if (next === "teams") setup.change(fillTeams({ ...form, players }));
+    if (next === "review" && hasTeams) setup.change(fillTeams({ ...form, players }));
     setStep(next);
   }
 
@@ -50,7 +54,7 @@ export function SessionWizard({ copied }: SetupScreenProps) {
   return (
     <Wizard
       name="New session"
-      title={TITLES[step]}
+      title={step === "review" && hasTeams ? "Make the teams" : TITLES[step]}
       step={index + 1}
       stepCount={steps.length}
       nextLabel={next ? "Next" : "Start"}
@@ -65,7 +69,7 @@ export function SessionWizard({ copied }: SetupScreenProps) {
           label="Courts"
           value={courts}
           min={1}
-          max={format === "team_rally" ? Math.max(2, Math.floor(form.teams.length / 2)) : MAX_COURTS}
+          max={hasTeams ? Math.max(2, Math.floor(form.teams.length / 2)) : MAX_COURTS}
           onChange={(courts) => setup.configure({ courts })}
         />
       )}
@@ -81,7 +85,7 @@ export function SessionWizard({ copied }: SetupScreenProps) {
           <CourtStyleChoice setup={setup} />
         </>
       )}
-      {step === "teams" && <TeamsStep setup={setup} />}
+      {step === "review" && hasTeams && <TeamsStep setup={setup} />}
       {step === "review" && <ReviewStep setup={setup} onSaveDraft={() => save(false)} />}
     </Wizard>
   );

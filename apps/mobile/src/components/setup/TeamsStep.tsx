@@ -3,6 +3,7 @@ import { useState } from "react";
 import type { PickedPlayer } from "@/components/players/pickedPlayer";
 import { Card, Chip, Field, Row, Text, Button } from "@/components/ui";
 import type { Setup } from "@/hooks/setup/useSetup";
+import { font } from "@/theme";
 
 export function TeamsStep({ setup: { form, change } }: { setup: Setup }) {
   const [held, setHeld] = useState<PickedPlayer | null>(null);
@@ -20,8 +21,11 @@ export function TeamsStep({ setup: { form, change } }: { setup: Setup }) {
     <>
       <Text tone="muted">Teams are evened out by skill. Tap two players to swap them.</Text>
       {form.teams.map((team, index) => (
-        <Card key={team.id}>
+        <Card key={team.id} style={{ padding: 12 }}>
           <Field
+            hideLabel
+            placeholder="Team name"
+            style={{ fontFamily: font.bold }}
             label={`Name of team ${index + 1}`}
             maxLength={40}
             selectTextOnFocus
@@ -45,7 +49,7 @@ export function TeamsStep({ setup: { form, change } }: { setup: Setup }) {
               <Button
                 kind="quiet"
                 label="Move here"
-                aria-label={`Move to ${team.name}`}
+                aria-label={`Move here, to ${team.name}`}
                 onPress={() => move(team.id)}
               />
             )}

@@ -1,15 +1,21 @@
 import { formatLabel, type SpectatorView } from "@pickleball/shared";
 import { useLocalSearchParams } from "expo-router";
-import { useWindowDimensions } from "react-native";
+import { useState } from "react";
+import { useWindowDimensions, View } from "react-native";
 
 import { describeRound, titleOf } from "@/components/home/sessionWords";
-import { GameLines } from "@/components/results/GameLines";
 import { StandingsTable } from "@/components/standings/StandingsTable";
-import { Badge, Card, Column, Empty, Loaded, Note, Row, Screen, Text } from "@/components/ui";
+import { Empty, IconButton, Loaded, Row, Screen } from "@/components/ui";
 import { useSpectatorView } from "@/hooks/setup/useSpectatorView";
+import { useScreenAwake } from "@/platform/useScreenAwake";
+import { PAGE_PADDING } from "@/theme";
 
-const WIDE_FROM = 900;
-const GAME_STATES = { scheduled: "On court", playing: "Playing", final: "Final", void: "Not counted" };
+import { SelfScrolling } from "./SelfScrolling";
+import { WatchedCourts } from "./WatchedCourts";
+
+const WALL_FROM = 900;
+/** A larger screen shows the same, larger, because it is read from further away. */
+const WALL = { width: 1200, height: 675 };
 const SESSION_STATES = { draft: "Not started yet", finished: "Finished", cancelled: "Cancelled" };
 
 function describeState({ status, roundNumber, roundLimit, theme, format }: SpectatorView) {
@@ -18,65 +24,74 @@ function describeState({ status, roundNumber, roundLimit, theme, format }: Spect
   return theme ? `${formatLabel(format)} · ${state}` : state;
 }
 
-function Courts({ view: { games, bench, status } }: { view: SpectatorView }) {
-  if (status === "draft") {
-    return <Empty icon="clock" title="Play has not started" hint="The courts appear here when it does." />;
-  }
+const hasCourts = ({ status }: SpectatorView) => status === "live" || status === "draft";
+const standingsOf = (view: SpectatorView) => (
+  <StandingsTable rows={view.standings} explanation={view.standingsRule} />
+);
+
+/** For a clubhouse screen: the standings beside the courts, and each scrolls by itself. */
+function Wall({ view }: { view: SpectatorView }) {
+  useScreenAwake();
+  const { width, height } = useWindowDimensions();
+  const [isScrolling, setScrolling] = useState(true);
+  const scale = Math.max(1, Math.min(width / WALL.width, height / WALL.height));
   return (
-    <>
-      <Row wrap gap={12} style={{ alignItems: "stretch" }}>
-        {games.map((game) => (
-          <Card key={game.court} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 280 }}>
-            <Row>
-              <Text variant="label" tone="muted" grow>{`Court ${game.court}`}</Text>
-              <Badge label={GAME_STATES[game.status]} tone={game.status === "final" ? "done" : "muted"} />
-            </Row>
-            <GameLines
-              size="large"
-              status={game.status}
-              sides={[
-                { team: game.teamA, names: game.sideA, score: game.scoreA },
-                { team: game.teamB, names: game.sideB, score: game.scoreB }
-              ]}
-            />
-          </Card>
-        ))}
-      </Row>
-      <Note text={bench.length > 0 ? `Sitting out: ${bench.join(", ")}` : null} />
-    </>
+    <View
+      style={{
+        width: width / scale,
+        height: height / scale,
+        transform: [{ scale }],
+        transformOrigin: "top left"
+      }}
+    >
+      <Screen
+        place="root"
+        title={titleOf(view)}
+        subtitle={describeState(view)}
+        scrolls={false}
+        maxWidth={hasCourts(view) ? width : undefined}
+        actions={
+          <IconButton
+            icon={isScrolling ? "pause" : "play"}
+            tone="muted"
+            label={isScrolling ? "Stop scrolling" : "Scroll by itself"}
+            onPress={() => setScrolling(!isScrolling)}
+          />
+        }
+      >
+        <Row grow gap={24} style={{ alignItems: "stretch", paddingHorizontal: PAGE_PADDING }}>
+          {hasCourts(view) && (
+            <SelfScrolling key={view.roundNumber} isOn={isScrolling} style={{ flex: 2 }}>
+              <WatchedCourts view={view} />
+            </SelfScrolling>
+          )}
+          <SelfScrolling isOn={isScrolling} style={{ flex: 1, minWidth: 360 }}>
+            {standingsOf(view)}
+          </SelfScrolling>
+        </Row>
+      </Screen>
+    </View>
   );
 }
 
-/** For anyone with the link. On a clubhouse screen the standings sit beside the courts. */
+/** For anyone with the link. */
 export function WatchScreen() {
   const { token } = useLocalSearchParams<{ token: string }>();
   const query = useSpectatorView(token);
-  const isWide = useWindowDimensions().width >= WIDE_FROM;
+  const { width, height } = useWindowDimensions();
   const view = query.data;
-  const hasCourts = view?.status === "live" || view?.status === "draft";
-  const isSplit = isWide && hasCourts;
+  if (view && width >= WALL_FROM && height >= 500) return <Wall view={view} />;
   return (
-    <Screen
-      place="root"
-      title={view ? titleOf(view) : "Live scores"}
-      subtitle={view && describeState(view)}
-      maxWidth={isSplit ? 1600 : undefined}
-    >
+    <Screen place="root" title={view ? titleOf(view) : "Live scores"} subtitle={view && describeState(view)}>
       {query.isGone ? (
         <Empty icon="eye-off" title="This link is not shared" hint="Ask the host for a new one." />
       ) : (
         <Loaded query={query}>
           {(view) => (
-            <Column gap={16} style={isSplit && { flexDirection: "row", gap: 24 }}>
-              {hasCourts && (
-                <Column grow={isSplit}>
-                  <Courts view={view} />
-                </Column>
-              )}
-              <Column style={isSplit && { width: 420 }}>
-                <StandingsTable rows={view.standings} explanation={view.standingsRule} />
-              </Column>
-            </Column>
+            <>
+              {hasCourts(view) && <WatchedCourts view={view} />}
+              {standingsOf(view)}
+            </>
           )}
         </Loaded>
       )}

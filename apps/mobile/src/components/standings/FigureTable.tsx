@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { Row, Text, Touchable } from "@/components/ui";
+import { Row, TapArea, Text } from "@/components/ui";
 import { corner, target, usePalette } from "@/theme";
 
 export interface Figure<Item> {
@@ -27,7 +27,7 @@ export function FigureTable<Item extends { id: string; name: string; rank?: numb
   const palette = usePalette();
   const line = { flexDirection: "row", alignItems: "center", gap: 4, paddingHorizontal: 12 } as const;
   const fitted = { maxFontSizeMultiplier: 1.2, numberOfLines: 1 };
-  const Line = onPress ? Touchable : View;
+
   const describe = (item: Item) =>
     [
       isRanked ? `${item.rank}. ${item.name}` : item.name,
@@ -54,12 +54,10 @@ export function FigureTable<Item extends { id: string; name: string; rank?: numb
         ))}
       </Row>
       {items.map((item) => (
-        <Line
+        <TapArea
           key={item.id}
-          accessible
-          role={onPress ? "button" : "group"}
-          aria-label={describe(item)}
-          {...(onPress && { onPress: () => onPress(item) })}
+          label={describe(item)}
+          onPress={onPress && (() => onPress(item))}
           style={[
             line,
             { minHeight: target.other, paddingVertical: 4, borderTopWidth: 1, borderColor: palette.border },
@@ -67,11 +65,11 @@ export function FigureTable<Item extends { id: string; name: string; rank?: numb
           ]}
         >
           {isRanked && (
-            <Text variant="strong" tone="muted" style={{ minWidth: 20, flexShrink: 0 }} {...fitted}>
+            <Text variant="strong" tone="muted" style={{ minWidth: 24, flexShrink: 0 }} {...fitted}>
               {item.rank}
             </Text>
           )}
-          <Text variant="strong" grow numberOfLines={2} maxFontSizeMultiplier={1.4} style={{ minWidth: 0 }}>
+          <Text variant="strong" grow maxFontSizeMultiplier={1.4} style={{ minWidth: 0 }}>
             {item.name}
           </Text>
           {figures.map(({ heading, width, strong, read }) => (
@@ -84,7 +82,7 @@ export function FigureTable<Item extends { id: string; name: string; rank?: numb
               {read(item)}
             </Text>
           ))}
-        </Line>
+        </TapArea>
       ))}
     </View>
   );

@@ -1,6 +1,7 @@
 import { ActivityIndicator } from "react-native";
 
 import { corner, target, usePalette, type Tone } from "@/theme";
+import { useRoom } from "@/theme/useRoom";
 
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -31,6 +32,7 @@ export function Button({
   const palette = usePalette();
   const isPrimary = kind === "primary";
   const tone = TONES[kind];
+  const isNarrow = useRoom().isCramped && grow;
   return (
     <Touchable
       disabled={disabled || busy}
@@ -57,9 +59,14 @@ export function Button({
       {busy ? (
         <ActivityIndicator aria-hidden color={palette[tone]} />
       ) : (
-        icon && <Icon name={icon} tone={tone} />
+        icon && !isNarrow && <Icon name={icon} tone={tone} />
       )}
-      <Text variant={isPrimary ? "heading" : "strong"} tone={tone} center>
+      <Text
+        variant={isPrimary ? "heading" : "strong"}
+        tone={tone}
+        center
+        maxFontSizeMultiplier={isNarrow ? 1.5 : undefined}
+      >
         {label}
       </Text>
     </Touchable>

@@ -74,6 +74,7 @@ export function Chip({ label, icon, chosen, style, ...rest }: ChipProps) {
           gap: 4,
           maxWidth: "100%",
           paddingHorizontal: 12,
+          paddingVertical: 4,
           borderWidth: 1,
           borderRadius: corner.medium,
           borderColor: chosen ? palette.accentText : palette.border,
@@ -93,6 +94,9 @@ export function Chip({ label, icon, chosen, style, ...rest }: ChipProps) {
 
 /** One of a few short options, side by side. */
 export function Segments<Value>({ label, options, value, onChange }: ChoicesProps<Value>) {
+  // Many options make two even rows.
+  const inRow = options.length > 5 ? Math.ceil(options.length / 2) : options.length;
+  const minWidth = `${100 / (inRow + 1)}%` as const;
   return (
     <Column gap={4}>
       <Text aria-hidden variant="small" tone="muted">
@@ -106,7 +110,7 @@ export function Segments<Value>({ label, options, value, onChange }: ChoicesProp
             label={option.label}
             chosen={option.value === value}
             onPress={() => onChange(option.value)}
-            style={{ flexGrow: 1 }}
+            style={{ flexGrow: 1, minWidth }}
           />
         ))}
       </Row>

@@ -2,6 +2,7 @@ import { Children, Fragment, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { target, usePalette, type Tone } from "@/theme";
+import { useRoom } from "@/theme/useRoom";
 
 import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
@@ -21,6 +22,7 @@ interface Props {
 }
 
 export function ListRow({ title, detail, icon, tone, leading, trailing, onPress }: Props) {
+  const { isCramped } = useRoom();
   const content = (
     <Row gap={12} style={{ minHeight: target.primary, paddingVertical: 8 }}>
       {icon ? <Icon name={icon} tone={tone ?? "muted"} /> : leading}
@@ -38,8 +40,11 @@ export function ListRow({ title, detail, icon, tone, leading, trailing, onPress 
     </Row>
   );
   return (
-    <Row>
-      <Column grow>{onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content}</Column>
+    // Under large text, a wide control drops below the words instead of squeezing them.
+    <Row wrap={isCramped} style={{ justifyContent: "flex-end", rowGap: 0 }}>
+      <Column style={{ flexGrow: 1, flexShrink: 1, flexBasis: isCramped ? "60%" : 0 }}>
+        {onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content}
+      </Column>
       {trailing}
     </Row>
   );

@@ -5,7 +5,15 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { StatusBanners } from "@/components/shell/StatusBanners";
 import { useSystemBack } from "@/platform/useSystemBack";
-import { PAGE_PADDING, PAGE_WIDTH, TAB_BAR_HEIGHT, target, usePalette, WIDE_PAGE_WIDTH } from "@/theme";
+import {
+  PAGE_PADDING,
+  PAGE_WIDTH,
+  PINNED_FONT_SCALE,
+  TAB_BAR_HEIGHT,
+  target,
+  usePalette,
+  WIDE_PAGE_WIDTH
+} from "@/theme";
 import { useRoom } from "@/theme/useRoom";
 
 import { IconButton } from "./Button";
@@ -26,6 +34,8 @@ export interface ScreenProps {
   actions?: ReactNode;
   /** Stays under the title, such as a TabStrip. */
   pinned?: ReactNode;
+  /** Names what the body shows, such as the chosen tab. Another one starts at the top. */
+  view?: string;
   /** Stays at the bottom, above the keyboard: the screen's main action. */
   footer?: ReactNode;
   /** False when the body is a list or a map that scrolls by itself. It then gets no padding. */
@@ -35,6 +45,8 @@ export interface ScreenProps {
   maxWidth?: number;
   children?: ReactNode;
 }
+
+const LONG_TITLE = 24;
 
 /** A page that was opened by its link has nothing to go back to. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace("/"));
@@ -76,12 +88,22 @@ export function Screen(props: ScreenProps) {
               style={{ minHeight: target.primary + 8, padding: 4, paddingLeft: hasBack ? 4 : PAGE_PADDING }}
             >
               {hasBack && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
-              <Column gap={0} grow>
-                <Text role="heading" variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+              <Column gap={0} grow style={{ paddingVertical: 4, paddingRight: props.actions ? 0 : 12 }}>
+                <Text
+                  role="heading"
+                  variant={title.length > LONG_TITLE ? "heading" : "title"}
+                  numberOfLines={3}
+                  maxFontSizeMultiplier={PINNED_FONT_SCALE}
+                >
                   {title}
                 </Text>
                 {subtitle ? (
-                  <Text variant="small" tone="muted" numberOfLines={2}>
+                  <Text
+                    variant="small"
+                    tone="muted"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={PINNED_FONT_SCALE}
+                  >
                     {subtitle}
                   </Text>
                 ) : null}
@@ -92,6 +114,7 @@ export function Screen(props: ScreenProps) {
           </View>
           {scrolls ? (
             <ScrollView
+              key={props.view}
               tabIndex={0}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[

@@ -1,4 +1,4 @@
-import { PAGE_PADDING, usePalette } from "@/theme";
+import { PAGE_PADDING, PINNED_FONT_SCALE, usePalette } from "@/theme";
 
 import type { ChoicesProps } from "./Choices";
 import { Row } from "./Layout";
@@ -32,7 +32,12 @@ export function TabStrip<Value>({ label, options, value, onChange }: ChoicesProp
               borderColor: chosen ? palette.accent : "transparent"
             }}
           >
-            <Text variant="strong" tone={chosen ? "text" : "muted"} center>
+            <Text
+              variant="strong"
+              tone={chosen ? "text" : "muted"}
+              center
+              maxFontSizeMultiplier={PINNED_FONT_SCALE}
+            >
               {option.label}
             </Text>
           </Touchable>

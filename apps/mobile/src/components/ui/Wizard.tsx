@@ -56,7 +56,7 @@ export function Wizard({
       subtitle={`${name} · Step ${step} of ${stepCount}`}
       onBack={step > 1 ? onBack : undefined}
       pinned={
-        <Row gap={4} style={{ paddingHorizontal: PAGE_PADDING }}>
+        <Row gap={4} style={{ paddingHorizontal: PAGE_PADDING, paddingBottom: 4 }}>
           {stepLine}
         </Row>
       }
@@ -68,7 +68,7 @@ export function Wizard({
               <Button
                 grow
                 label="Back"
-                aria-label="Previous step"
+                aria-label="Back a step"
                 onPress={onBack}
                 style={{ borderRadius: corner.large }}
               />

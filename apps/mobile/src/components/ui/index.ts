@@ -14,6 +14,7 @@ export * from "./Sheet";
 export * from "./States";
 export * from "./Stepper";
 export * from "./TabStrip";
+export * from "./TapArea";
 export * from "./Text";
 export * from "./Toasts";
 export * from "./Toggle";

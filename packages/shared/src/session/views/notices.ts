@@ -2,6 +2,7 @@ import type { NewNotice } from "../contract/notices.ts";
 import { currentRound, everyRound, findGame, isGameOver, lineupIds } from "../engine/lookup.ts";
 import { listDisputedFinals } from "../engine/scoring.ts";
 import { listRoundConflicts } from "../engine/versions.ts";
+import { formatLabel } from "../formats/index.ts";
 import type { Game, Round } from "../model/round.ts";
 import type { Session } from "../model/session.ts";
 
@@ -12,9 +13,15 @@ function describePlaces(session: Session) {
   const round = session.status === "live" ? currentRound(session) : undefined;
   const places = new Map<string, { key: string; isOver: boolean; title: string; body: string }>();
   if (!round) return places;
+  const where = ` in ${session.theme ?? formatLabel(session.format)}`;
   for (const game of round.games) {
     const title = `Round ${round.number}: court ${game.court}`;
-    const place = { key: game.id + game.court, isOver: isGameOver(game), title, body: "Your game is ready." };
+    const place = {
+      key: game.id + game.court,
+      isOver: isGameOver(game),
+      title,
+      body: `Your game is ready${where}.`
+    };
     for (const id of lineupIds(game)) places.set(id, place);
   }
   const title = `Round ${round.number}: you sit this one out`;

@@ -1,14 +1,10 @@
-import { playerNameSchema, SKILL_LEVELS, type SessionPlayer } from "@pickleball/shared";
+import { playerNameSchema, type SessionPlayer } from "@pickleball/shared";
 import { useState } from "react";
 
-import { Button, Field, Segments } from "@/components/ui";
+import { SkillChoice } from "@/components/players/SkillChoice";
+import { Button, Field, Segments, Unsaved } from "@/components/ui";
 
 import { useLive } from "../LiveContext";
-
-const SKILLS = [
-  { value: null, label: "Unrated" },
-  ...SKILL_LEVELS.map((value) => ({ value, label: value.toFixed(1) }))
-];
 
 /** The host's edits to one player. They hold for this session only. */
 export function PlayerDetails({ player }: { player: SessionPlayer }) {
@@ -19,12 +15,8 @@ export function PlayerDetails({ player }: { player: SessionPlayer }) {
   const rename = () => parsed.success && submit({ ...edit, name: parsed.data });
   return (
     <>
-      <Segments
-        label="Skill"
-        options={SKILLS}
-        value={player.skill}
-        onChange={(skill) => attempt({ ...edit, skill })}
-      />
+      <Unsaved when={!player.profileId && name !== player.name} />
+      <SkillChoice value={player.skill} onChange={(skill) => attempt({ ...edit, skill })} />
       {session.teams.length > 0 && (
         <Segments<string | null>
           label="Team"

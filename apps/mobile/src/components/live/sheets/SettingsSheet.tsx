@@ -3,7 +3,7 @@ import { useState } from "react";
 
 import { CourtStyleSegments } from "@/components/setup/CourtStyleChoice";
 import { RuleFields } from "@/components/setup/RuleFields";
-import { Button, Sheet, Stepper, Text } from "@/components/ui";
+import { Button, Sheet, Stepper, Text, Unsaved } from "@/components/ui";
 
 import { useLive } from "../LiveContext";
 
@@ -45,6 +45,11 @@ export function SettingsSheet() {
         />
       )}
       <RuleFields settings={shown} onChange={change} />
+      <Unsaved
+        when={Object.entries(changed).some(
+          ([name, value]) => session[name as keyof SessionSettings] !== value
+        )}
+      />
     </Sheet>
   );
 }

@@ -1,42 +1,44 @@
-import { lineupIds, playerNameSchema, type CommandOf, type Game } from "@pickleball/shared";
+import {
+  lineupIds,
+  playerNameSchema,
+  type CommandOf,
+  type Game,
+  type SessionPlayer
+} from "@pickleball/shared";
 import { useState } from "react";
 
-import { Button, Field, ListRow, RowGroup, Section, Segments, Sheet } from "@/components/ui";
+import { CandidateRows } from "@/components/players/CandidateRows";
+import { toNewPlayer } from "@/components/players/pickedPlayer";
+import { Button, Field, ListRow, RowGroup, Section, Segments, Sheet, Unsaved } from "@/components/ui";
+import { useSuggestions } from "@/hooks/setup/useSuggestions";
 import { newId } from "@/platform/newId";
 
 import { useLive } from "../LiveContext";
 import { useLiveGame } from "../useLiveGame";
 
 const WHEREABOUTS = { active: "Off court", resting: "Resting", left: "Had left" };
+const REASONS = [
+  { value: "left", label: "Leaving" },
+  { value: "resting", label: "Taking a rest" }
+] as const;
 
-export function SubstituteSheet({ game: seen, outId }: { game: Game; outId?: string }) {
-  const { session, nameOf, open, submit, close } = useLive();
+function IncomingSheet({ game: seen, outgoing }: { game: Game; outgoing: SessionPlayer }) {
+  const { session, submit, close } = useLive();
   const { game, round } = useLiveGame(seen);
   const [outPresence, setOutPresence] = useState<"left" | "resting">("left");
   const [name, setName] = useState("");
   const [error, setError] = useState<string>();
-  const outgoing = session.players.find((player) => player.id === outId);
+  const { me, recent, members } = useSuggestions(name, session.players);
 
-  if (!outgoing) {
-    return (
-      <Sheet title="Who comes off?" onClose={close}>
-        <RowGroup>
-          {lineupIds(game).map((id) => (
-            <ListRow
-              key={id}
-              title={nameOf(id)}
-              onPress={() => open(<SubstituteSheet game={game} outId={id} />)}
-            />
-          ))}
-        </RowGroup>
-      </Sheet>
-    );
-  }
-
+  const wanted = name.trim().toLowerCase();
+  const isWanted = (it: { name: string }) => it.name.toLowerCase().includes(wanted);
   const onCourt = new Set(round?.games.flatMap(lineupIds));
   const free = session.players.filter(
-    (it) => !onCourt.has(it.id) && !it.former && (it.teamId ?? outgoing.teamId) === outgoing.teamId
+    (it) =>
+      !onCourt.has(it.id) && !it.former && (it.teamId ?? outgoing.teamId) === outgoing.teamId && isWanted(it)
   );
+  const outsiders = [...(me && isWanted(me) ? [me] : []), ...members, ...(wanted ? recent : [])];
+
   const bringOn = (incoming: CommandOf<"substitute">["incoming"]) =>
     submit({ type: "substitute", gameId: game.id, outId: outgoing.id, incoming, outPresence });
 
@@ -48,18 +50,11 @@ export function SubstituteSheet({ game: seen, outId }: { game: Game; outId?: str
 
   return (
     <Sheet title={`Who comes on for ${outgoing.name}?`} onClose={close}>
-      <Segments<typeof outPresence>
-        label={`${outgoing.name} is`}
-        options={[
-          { value: "left", label: "Leaving" },
-          { value: "resting", label: "Taking a rest" }
-        ]}
-        value={outPresence}
-        onChange={setOutPresence}
-      />
+      <Unsaved when={wanted !== ""} />
+      <Segments label="Why they come off" options={REASONS} value={outPresence} onChange={setOutPresence} />
       <Field
         label="Someone new"
-        placeholder="Their name"
+        hint="Type a guest's name, or search members."
         autoCapitalize="words"
         autoCorrect={false}
         value={name}
@@ -82,6 +77,31 @@ export function SubstituteSheet({ game: seen, outId }: { game: Game; outId?: str
           </RowGroup>
         </Section>
       )}
+      {outsiders.length > 0 && (
+        <Section title="From outside the session">
+          <CandidateRows found={outsiders} onPick={(it) => bringOn(toNewPlayer({ ...it, id: newId() }))} />
+        </Section>
+      )}
+    </Sheet>
+  );
+}
+
+export function SubstituteSheet({ game: seen, outId }: { game: Game; outId?: string }) {
+  const { session, nameOf, open, close } = useLive();
+  const { game } = useLiveGame(seen);
+  const outgoing = session.players.find((player) => player.id === outId);
+  if (outgoing) return <IncomingSheet game={game} outgoing={outgoing} />;
+  return (
+    <Sheet title="Who comes off?" onClose={close}>
+      <RowGroup>
+        {lineupIds(game).map((id) => (
+          <ListRow
+            key={id}
+            title={nameOf(id)}
+            onPress={() => open(<SubstituteSheet game={game} outId={id} />)}
+          />
+        ))}
+      </RowGroup>
     </Sheet>
   );
 }

@@ -1,0 +1,12 @@
+import { SKILL_LEVELS } from "@pickleball/shared";
+
+import { Segments } from "@/components/ui";
+
+const SKILLS = [
+  ...SKILL_LEVELS.map((value) => ({ value, label: value.toFixed(1) })),
+  { value: null, label: "Unrated" }
+];
+
+export function SkillChoice(props: { value: number | null; onChange(skill: number | null): void }) {
+  return <Segments<number | null> label="Skill" options={SKILLS} {...props} />;
+}
