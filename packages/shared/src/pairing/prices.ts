@@ -4,7 +4,7 @@ import { range } from "./random.ts";
 import { MAX_PLANNED_ROUNDS } from "./plan.ts";
 
 /** The price of the first fault of each kind: a repeated mate, a lopsided game, a repeated rival. */
-const FAULT = 16;
+export const FAULT = 16;
 
 /** The most that `priceGap` gives on the skill scale of 2.0 to 5.5. */
 export const DEAREST_GAP = FAULT + 24;

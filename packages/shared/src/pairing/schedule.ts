@@ -8,9 +8,11 @@ const MATES_RANK = 1e11;
 const GAPS_RANK = 1e6;
 const REJECTED_RANK = GAPS_RANK / 2;
 
-export function leastScheduleCost({ size, seatCount, doubles }: Night, prices: Prices, rounds: number) {
+/** What no schedule can beat: the cost of its mates, its whole cost, and the most it costs with such mates. */
+export function findFloor({ size, seatCount, doubles }: Night, prices: Prices, rounds: number) {
+  const mates = leastCost(prices.mates, size, (rounds * seatCount) / 2);
   const rivals = doubles ? leastCost(prices.rivals, size, rounds * seatCount) : 0;
-  return MATES_RANK * leastCost(prices.mates, size, (rounds * seatCount) / 2) + rivals;
+  return { mates, cost: MATES_RANK * mates + rivals, costWithBestMates: MATES_RANK * (mates + 1) - 1 };
 }
 
 /**

@@ -1,11 +1,12 @@
-import { anneal } from "./anneal.ts";
+import { anneal, type Best } from "./anneal.ts";
 import { continueDesign } from "./designs.ts";
 import { chooseHorizon, playsWholeCycle } from "./horizon.ts";
 import { chunk, readNight, type Night } from "./night.ts";
+import { EVERY_WISH, MATES_ONLY, SIDES_ONLY } from "./passes.ts";
 import { readPlan, writePlan } from "./plan.ts";
-import { priceNight } from "./prices.ts";
+import { FAULT, priceNight } from "./prices.ts";
 import { Random, range } from "./random.ts";
-import { Schedule, leastScheduleCost } from "./schedule.ts";
+import { findFloor, Schedule } from "./schedule.ts";
 import type { RotationDraw, RotationRequest } from "./types.ts";
 
 /** Up to this many players of mixed skill, search completes a cycle of partners with closer games than a whist. */
@@ -43,7 +44,16 @@ export function* searchRotation(request: RotationRequest): Generator<void, Rotat
   }
 
   const start = starts.reduce((a, b) => (b.cost() < a.cost() ? b : a));
-  const best = yield* anneal(start, leastScheduleCost(night, prices, horizon), random);
+  const floor = findFloor(night, prices, horizon);
+  const resume = ({ seats }: Best) => new Schedule(night, prices, chunk([...seats], night.size));
+  let best = yield* anneal(start, EVERY_WISH, floor.cost, random);
+  if (best.mates >= floor.mates + FAULT) {
+    const mated = yield* anneal(resume(best), MATES_ONLY, floor.costWithBestMates, random);
+    if (mated.mates < best.mates) best = yield* anneal(resume(mated), EVERY_WISH, floor.cost, random);
+  }
+  if (best.gaps > 0 && night.doubles && night.seatCount > 4) {
+    best = yield* anneal(resume(best), SIDES_ONLY, floor.cost, random);
+  }
   return toDraw(night, best.seats);
 }
 

@@ -103,6 +103,24 @@ test("sixteen players of mixed skill get new partners and close games all night"
   assert.deepEqual([faults.partnerRepeats, faults.lopsided], [0, 0]);
 });
 
+test("seven players on one court repeat no partner in ten rounds, which use all but one of their pairs", () => {
+  for (let seed = 1; seed <= 12; seed++) {
+    const { rounds } = playNight({ format: "smart_open", courts: 1, rounds: 10, seed, players: roster(7) });
+    assert.equal(countFaults(rounds.map((round) => round.games)).partnerRepeats, 0, `seed ${seed}`);
+  }
+});
+
+test("a full cycle of twenty mixed players keeps new partners, with under one game in twelve lopsided", () => {
+  const players = roster(20, [3, 4, 3.5, 2.5, 4.5, 3.5, 3, 5, 4, 2, 3.5]);
+  const { rounds } = playNight({ format: "smart_open", courts: 5, rounds: 19, seed: 1, players });
+  const { partnerRepeats, lopsided } = countFaults(
+    rounds.map((round) => round.games),
+    (id) => players[id.slice(1)].skill
+  );
+  assert.equal(partnerRepeats, 0);
+  assert.ok(lopsided < 95 / 12, `${lopsided} lopsided games`);
+});
+
 test("a redraw gives a different round", () => {
   for (const [size, courts, roundsLeft] of [
     [4, 1, 3],
