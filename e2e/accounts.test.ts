@@ -12,6 +12,8 @@ after(server.close);
 
 const seeHome = (phone) => phone.page.getByRole("tab", { name: "Home", selected: true }).waitFor();
 
+const readStorage = (phone) => phone.page.evaluate("JSON.stringify(localStorage)");
+
 async function plugInAuthenticator({ context, page }) {
   const devtools = await context.newCDPSession(page);
   await devtools.send("WebAuthn.enable");
@@ -86,7 +88,7 @@ test("a host leaves during a live session, and a player who is watching sees a p
   await watching.see("Hortense");
   const leaving = await open(server, { person: host, path: "/profile" });
   await leaving.tap("Delete my account");
-  await leaving.see("Who takes over");
+  await leaving.see("Pat takes over");
   await leaving.tap("Delete my account");
   await leaving.tap("Delete for good");
   await watching.see("Former player 1");
@@ -114,12 +116,44 @@ test("signing out with a change that hasn't synced warns first", async () => {
   await eventually(() => phone.page.evaluate(() => localStorage.length === 0));
 });
 
-test("an expired token returns to Sign-in", async () => {
+test("a phone that was offline during a deletion wipes itself when it is back", async () => {
+  const eve = await server.signUp("Eve");
+  const { id } = await startSession(eve, { players: guests(4) });
+  const phone = await open(server, { person: eve, path: `/session/${id}` });
+  await eventually(async () => (await readStorage(phone)).includes(id));
+  await phone.setOffline(true);
+  await ok(eve.delete("/me", {}));
+  await phone.setOffline(false);
+  await phone.see("Email me a code");
+  await eventually(async () => (await readStorage(phone)) === "{}");
+});
+
+test("a host chooses who takes over a group", async () => {
+  const [flo, gus, hal] = await Promise.all(["Flo", "Gus", "Hal"].map((name) => server.signUp(name)));
+  const group = await ok(flo.post("/groups", { name: "Regulars", memberIds: [gus.id, hal.id] }));
+  const phone = await open(server, { person: flo, path: "/delete-account" });
+  await phone.tap(/Gus takes over/);
+  await phone.tap("Hal", "radio");
+  await phone.tap("Delete my account");
+  await phone.tap("Delete for good");
+  await phone.see("Account deleted");
+  assert.equal((await ok(gus.get(`/groups/${group.id}`))).ownerId, hal.id);
+});
+
+test("an expired token returns to Sign-in, and what was queued is sent after signing in again", async () => {
   const cy = await server.signUp("Cy");
-  const phone = await open(server, { person: cy });
-  await seeHome(phone);
+  const { id } = await ok(cy.post("/sessions", { players: guests(4) }));
+  const phone = await open(server, { person: cy, path: `/session/${id}` });
+  await phone.see("Guest 1");
+  await phone.setOffline(true);
+  await phone.tap("Start");
+  await phone.see("Enter score");
   server.skipMinutes(91 * 24 * 60);
-  await phone.page.reload();
+  const asked = phone.page.waitForResponse("**/auth/accounts/*");
+  await phone.setOffline(false);
+  await asked;
   await signInByEmail(phone, server, cy.email);
   await seeHome(phone);
+  const again = createClient(server.url, await phone.page.evaluate("localStorage.token"));
+  await eventually(async () => (await ok(again.get(`/sessions/${id}`))).status === "live");
 });

@@ -2,6 +2,7 @@ import { useState } from "react";
 
 import { useMyDutiesQuery } from "@/api/personalDataApi";
 import { Button, ConfirmSheet, Loaded, RowGroup, Screen, Section } from "@/components/ui";
+import { useMyEvents } from "@/hooks/events/useMyEvents";
 import { useTask } from "@/hooks/useTask";
 import { useAppDispatch } from "@/store/hooks";
 import { deleteMyAccount } from "@/store/leaveAccount";
@@ -13,6 +14,7 @@ import { DutyCard } from "./DutyCard";
 export function DeletionForm({ name, onDeleted }: { name: string; onDeleted(): void }) {
   const dispatch = useAppDispatch();
   const duties = useMyDutiesQuery();
+  const events = useMyEvents();
   const [successors, setSuccessors] = useState<Record<string, string>>({});
   const [isAsking, setAsking] = useState(false);
   const remove = useTask(() => dispatch(deleteMyAccount(successors)).then(onDeleted));
@@ -34,6 +36,7 @@ export function DeletionForm({ name, onDeleted }: { name: string; onDeleted(): v
                 <DutyCard
                   key={duty.id}
                   duty={duty}
+                  eventTitle={events?.find(({ sessionId }) => sessionId === duty.id)?.title}
                   successorId={successors[duty.id]}
                   onChoose={(id) => setSuccessors({ ...successors, [duty.id]: id })}
                 />

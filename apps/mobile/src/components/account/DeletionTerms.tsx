@@ -11,7 +11,7 @@ export function DeletionTerms() {
       <ListRow
         icon="award"
         title="What stays"
-        detail="The scores of games that you played, under a name like “Former player 1”, so that nobody else's results change."
+        detail="The scores of games that you played, under a name like “Former player 1”, so that nobody else's results change. Venues that you added, and what other people typed, stay too."
       />
     </RowGroup>
   );

@@ -1,35 +1,51 @@
 import type { Duty } from "@pickleball/shared";
+import { useState } from "react";
 
-import { Card, Segments, Text } from "@/components/ui";
+import { Card, ChoiceCards, ListRow, Sheet, Text } from "@/components/ui";
 
 interface Props {
   duty: Duty;
+  /** A session that is posted goes by its event's title. */
+  eventTitle: string | undefined;
   successorId: string | undefined;
   onChoose(successorId: string): void;
 }
 
-export function DutyCard({
-  duty: { kind, title, candidates, withoutSuccessor },
-  successorId,
-  onChoose
-}: Props) {
+export function DutyCard({ duty, eventTitle, successorId, onChoose }: Props) {
+  const { kind, title, candidates, withoutSuccessor } = duty;
+  const [isChoosing, setChoosing] = useState(false);
+  const successor = candidates.find(({ id }) => id === successorId) ?? candidates[0];
+
+  function choose(id: string) {
+    onChoose(id);
+    setChoosing(false);
+  }
+
   return (
-    <Card>
+    <Card style={{ gap: 0, paddingBottom: 4 }}>
       <Text variant="label" tone="muted">
-        {kind}
+        {eventTitle ? "event" : kind}
       </Text>
-      <Text variant="strong">{title}</Text>
-      {candidates[0] ? (
-        <Segments
-          label="Who takes over"
-          options={candidates.map(({ id, displayName }) => ({ value: id, label: displayName }))}
-          value={successorId ?? candidates[0].id}
-          onChange={onChoose}
+      <Text variant="heading">{eventTitle ?? title}</Text>
+      {successor ? (
+        <ListRow
+          icon="user-check"
+          title={`${successor.displayName} takes over`}
+          detail={candidates.length > 1 ? "Tap to choose someone else" : undefined}
+          onPress={candidates.length > 1 ? () => setChoosing(true) : undefined}
         />
       ) : (
-        <Text variant="small" tone="muted">
-          Nobody can take over. {withoutSuccessor}
-        </Text>
+        <ListRow icon="user-x" title="Nobody can take over" detail={withoutSuccessor} />
+      )}
+      {isChoosing && successor && (
+        <Sheet title="Who takes over" onClose={() => setChoosing(false)}>
+          <ChoiceCards
+            label="Who takes over"
+            options={candidates.map(({ id, displayName }) => ({ value: id, label: displayName }))}
+            value={successor.id}
+            onChange={choose}
+          />
+        </Sheet>
       )}
     </Card>
   );

@@ -1,8 +1,8 @@
 import { router } from "expo-router";
 import { useState } from "react";
 
-import { HomePointSection } from "@/components/location/HomePointSection";
-import { Button, ListRow, Note, RowGroup, Screen, Section, toastDone } from "@/components/ui";
+import { HomePointRow } from "@/components/location/HomePointRow";
+import { Button, ListRow, Note, RowGroup, Screen, Section, toastDone, Unsaved } from "@/components/ui";
 
 import { DownloadMyData } from "./DownloadMyData";
 import { ProfileFields } from "./ProfileFields";
@@ -26,7 +26,9 @@ export function ProfileScreen() {
       }
     >
       <ProfileFields form={form} />
-      <HomePointSection />
+      <RowGroup>
+        <HomePointRow />
+      </RowGroup>
       <Section title="Account">
         <RowGroup>
           <ListRow icon="key" title="Passkeys" onPress={() => router.push("/passkeys")} />
@@ -46,6 +48,7 @@ export function ProfileScreen() {
           />
         </RowGroup>
       </Section>
+      <Unsaved when={form.isChanged} />
       {isLeaving && <SignOutSheet onClose={() => setLeaving(false)} />}
     </Screen>
   );

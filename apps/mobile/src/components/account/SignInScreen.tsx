@@ -40,6 +40,7 @@ function CodeStep({ email, onBack }: { email: string; onBack(): void }) {
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"
+        style={{ fontSize: 24, letterSpacing: 4 }}
         value={typed}
         error={submit.error}
         onChangeText={setTyped}

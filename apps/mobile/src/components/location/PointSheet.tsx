@@ -5,7 +5,7 @@ import { usePointInUse } from "@/hooks/venues/usePointInUse";
 import { useAppDispatch } from "@/store/hooks";
 import { findDevice, locationSlice } from "@/store/locationSlice";
 
-import { HomePointSection } from "./HomePointSection";
+import { HomePointFields } from "./HomePointFields";
 import { isTrouble, LocationTroubleNote } from "./LocationTroubleNote";
 
 /** Says why before the system asks for permission, and offers the home point instead. */
@@ -24,9 +24,9 @@ export function PointSheet({ onClose }: { onClose(): void }) {
   }
 
   return (
-    <Sheet title="What's near you" onClose={onClose}>
+    <Sheet title={isSettingHome ? "Home point" : "What's near you"} onClose={onClose}>
       {isSettingHome ? (
-        <HomePointSection onSaved={chooseHome} />
+        <HomePointFields onSaved={chooseHome} />
       ) : (
         <>
           <Text>

@@ -5,7 +5,7 @@ import { useState } from "react";
 import { useChangeProfileMutation } from "@/api/accountApi";
 import { explainFailure } from "@/api/failure";
 import { usePlacesQuery } from "@/api/venuesApi";
-import { Button, Field, ListRow, Note, RowGroup, Section, Text } from "@/components/ui";
+import { Button, Field, ListRow, Note, RowGroup, Text } from "@/components/ui";
 import { useSettled } from "@/hooks/useSettled";
 import { useTask } from "@/hooks/useTask";
 import { useHomeLabel } from "@/hooks/venues/useHomeLabel";
@@ -16,7 +16,7 @@ import { findDevice } from "@/store/locationSlice";
 import { LocationTroubleNote } from "./LocationTroubleNote";
 
 /** Sets the home point by town, ZIP code or current position, and clears it. It saves at once. */
-export function HomePointSection({ onSaved }: { onSaved?: () => void }) {
+export function HomePointFields({ onSaved }: { onSaved(): void }) {
   const dispatch = useAppDispatch();
   const { home } = usePointInUse();
   const label = useHomeLabel(home);
@@ -29,8 +29,7 @@ export function HomePointSection({ onSaved }: { onSaved?: () => void }) {
   const save = useTask(async (point: GeoPoint | null) => {
     const coarse = point && coarsenPoint(point);
     await changeProfile({ homeLat: coarse?.lat ?? null, homeLng: coarse?.lng ?? null }).unwrap();
-    setText("");
-    onSaved?.();
+    onSaved();
   });
 
   async function saveHere() {
@@ -41,7 +40,7 @@ export function HomePointSection({ onSaved }: { onSaved?: () => void }) {
   }
 
   return (
-    <Section title="Home point">
+    <>
       <Text variant="small" tone="muted">
         Finds courts and events when location is off. It is kept to about half a mile, and only you see it.
       </Text>
@@ -80,6 +79,6 @@ export function HomePointSection({ onSaved }: { onSaved?: () => void }) {
       <Note tone="danger" text={save.error} />
       <Button icon="crosshair" label="Set to where I am" busy={located === "locating"} onPress={saveHere} />
       <LocationTroubleNote status={located} instead="Type a town instead." />
-    </Section>
+    </>
   );
 }
