@@ -29,12 +29,7 @@ export function SearchSummary({ answer: { place, otherPlaces, unmatched, total }
       </Text>
       {!place && <Button kind="quiet" label="Clear" onPress={() => onSearch("")} />}
       {otherPlaces.length > 0 && (
-        <Button
-          kind="quiet"
-          label="Others"
-          aria-label="Other places of this name"
-          onPress={() => setChoosing(true)}
-        />
+        <Button kind="quiet" label="Other places" onPress={() => setChoosing(true)} />
       )}
       {isChoosing && (
         <Sheet title="Did you mean" onClose={() => setChoosing(false)}>

@@ -2,6 +2,7 @@ import { KM_PER_MILE } from "@pickleball/shared";
 import { ScrollView } from "react-native";
 
 import { Chip } from "@/components/ui";
+import { PAGE_PADDING } from "@/theme";
 
 import { showDistance } from "./distance";
 
@@ -30,7 +31,8 @@ export function VenueFilters({ filters, hasPoint, onChange }: Props) {
   return (
     <ScrollView
       horizontal
-      contentContainerStyle={{ gap: 8 }}
+      style={{ marginHorizontal: -PAGE_PADDING }}
+      contentContainerStyle={{ gap: 6, paddingHorizontal: PAGE_PADDING }}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
     >
@@ -39,6 +41,7 @@ export function VenueFilters({ filters, hasPoint, onChange }: Props) {
           key={name}
           label={label}
           chosen={Boolean(filters[name])}
+          style={{ paddingHorizontal: 10 }}
           onPress={() => onChange({ ...filters, [name]: filters[name] ? undefined : value })}
         />
       ))}

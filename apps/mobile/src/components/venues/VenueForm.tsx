@@ -10,23 +10,11 @@ import {
 } from "@pickleball/shared";
 import { skipToken } from "@reduxjs/toolkit/query";
 import { router, useLocalSearchParams } from "expo-router";
-import { useState } from "react";
 import { useForm, useWatch } from "react-hook-form";
 import * as z from "zod";
 
 import { useSaveVenueMutation, useVenueQuery, useVenuesInfiniteQuery } from "@/api/venuesApi";
-import {
-  Button,
-  Chip,
-  ConfirmSheet,
-  Failed,
-  goBack,
-  Loading,
-  Note,
-  Row,
-  RowGroup,
-  Screen
-} from "@/components/ui";
+import { Button, Chip, Failed, goBack, Loading, Note, Row, RowGroup, Screen, Unsaved } from "@/components/ui";
 import { FormField } from "@/components/ui/FormField";
 import { useTask } from "@/hooks/useTask";
 
@@ -85,7 +73,6 @@ function VenueForm({ venue }: { venue?: Venue }) {
   const values = useWatch({ control });
   const point = readTypedPoint(values.position ?? "");
   const beside = useVenuesBeside(point, venue?.id);
-  const [isLeaving, setLeaving] = useState(false);
   const [saveVenue] = useSaveVenueMutation();
   const save = useTask(async (fields: z.output<typeof formSchema>) => {
     const saved = await saveVenue({
@@ -99,7 +86,6 @@ function VenueForm({ venue }: { venue?: Venue }) {
   return (
     <Screen
       title={venue ? "Edit venue" : "Add a venue"}
-      onBack={isDirty ? () => setLeaving(true) : goBack}
       footer={
         <>
           <Note tone="danger" text={save.error} />
@@ -147,17 +133,7 @@ function VenueForm({ venue }: { venue?: Venue }) {
           />
         ))}
       </Row>
-      {isLeaving && (
-        <ConfirmSheet
-          destructive
-          title="Leave without saving?"
-          message="What you typed will be lost."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          onConfirm={goBack}
-          onClose={() => setLeaving(false)}
-        />
-      )}
+      <Unsaved when={isDirty} />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import {
 import { router } from "expo-router";
 
 import { Column, Icon, Row, Text, Touchable } from "@/components/ui";
+import { useRoom } from "@/theme/useRoom";
 
 import { showDistance } from "./distance";
 
@@ -31,6 +32,12 @@ interface Props {
 
 export function VenueRow({ venue, from, onPress }: Props) {
   const facts = [describeVenueTown(venue), describeVenueCourts(venue), ...listTraits(venue)];
+  const { isCramped } = useRoom();
+  const distance = from && (
+    <Text variant="strong" tone="accentText">
+      {showDistance(greatCircleKm(from, venue))}
+    </Text>
+  );
   return (
     <Touchable onPress={() => onPress(venue)}>
       <Row style={{ paddingVertical: 12 }}>
@@ -39,12 +46,9 @@ export function VenueRow({ venue, from, onPress }: Props) {
           <Text variant="small" tone="muted">
             {facts.filter(Boolean).join(" · ")}
           </Text>
+          {isCramped && distance}
         </Column>
-        {from && (
-          <Text variant="strong" tone="accentText">
-            {showDistance(greatCircleKm(from, venue))}
-          </Text>
-        )}
+        {!isCramped && distance}
         <Icon name="chevron-right" tone="muted" />
       </Row>
     </Touchable>
@@ -52,7 +56,13 @@ export function VenueRow({ venue, from, onPress }: Props) {
 }
 
 export const VenueCredit = () => (
-  <Text variant="small" tone="muted" center style={{ fontSize: 11, lineHeight: 14, padding: 4 }}>
+  <Text
+    variant="small"
+    tone="muted"
+    center
+    maxFontSizeMultiplier={1.1}
+    style={{ fontSize: 11, lineHeight: 14, padding: 4 }}
+  >
     {VENUE_CREDIT}
   </Text>
 );

@@ -4,7 +4,19 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useSetVenueMembershipMutation, useVenueQuery } from "@/api/venuesApi";
 import { VenueEvents } from "@/components/events/VenueEvents";
 import { PointInUse } from "@/components/location/PointInUse";
-import { Badge, Button, Card, Failed, IconButton, Loading, Note, Row, Screen, Text } from "@/components/ui";
+import {
+  Badge,
+  Button,
+  Card,
+  Failed,
+  IconButton,
+  Loading,
+  Note,
+  Row,
+  Screen,
+  Text,
+  toastFailure
+} from "@/components/ui";
 import { useTask } from "@/hooks/useTask";
 import { useMyVenues } from "@/hooks/venues/useMyVenues";
 import { usePointInUse } from "@/hooks/venues/usePointInUse";
@@ -73,7 +85,11 @@ export function VenueScreen() {
           </Text>
         )}
         <PointInUse />
-        <Button icon="corner-up-right" label="Directions" onPress={() => openDirections(venue)} />
+        <Button
+          icon="corner-up-right"
+          label="Directions"
+          onPress={() => openDirections(venue).catch(toastFailure)}
+        />
       </Card>
       <VenueEvents venueId={id} />
       <VenueCredit />

@@ -1,20 +1,19 @@
 import { toNearParam, VENUE_QUERY_LENGTH, type MapView } from "@pickleball/shared";
-import { router } from "expo-router";
 import { useState } from "react";
 
 import { PointInUse } from "@/components/location/PointInUse";
-import { Button, Column, Empty, Field, IconButton, Loaded, Screen, TabStrip } from "@/components/ui";
+import { Column, Field, IconButton, Row, Screen, TabStrip } from "@/components/ui";
 import { useSettled } from "@/hooks/useSettled";
-import { useMyVenues } from "@/hooks/venues/useMyVenues";
 import { usePointInUse } from "@/hooks/venues/usePointInUse";
 import { useVenueSearch } from "@/hooks/venues/useVenueSearch";
 import { PAGE_PADDING } from "@/theme";
+import { useRoom } from "@/theme/useRoom";
 
 import { COUNTRY_VIEW, radiusOfView, viewOfPoints } from "./map/projection";
 import { VenueMapPane } from "./map/VenueMapPane";
 import { SearchSummary } from "./SearchSummary";
 import { VenueFilters, type Filters } from "./VenueFilters";
-import { VenueList } from "./VenueList";
+import { addVenue, FoundVenues, MyVenues } from "./VenueList";
 import { VenueCredit } from "./VenueRow";
 
 const PANES = [
@@ -23,19 +22,21 @@ const PANES = [
   { value: "mine", label: "My venues" }
 ] as const;
 
+const WIDE_PANES = [{ value: "list", label: "List and map" }, PANES[2]] as const;
+
 const FIRST_IN_VIEW = 10;
 
-const addVenue = () => router.push("/venue/edit");
-
 export function VenuesScreen() {
-  const [pane, setPane] = useState<(typeof PANES)[number]["value"]>("list");
+  const { fitsTwoColumns } = useRoom();
+  const [chosenPane, setPane] = useState<(typeof PANES)[number]["value"]>("list");
+  const panes = fitsTwoColumns ? WIDE_PANES : PANES;
+  const pane = fitsTwoColumns && chosenPane === "map" ? "list" : chosenPane;
   const [text, setText] = useState("");
   const [area, setArea] = useState<MapView>();
   const [filters, setFilters] = useState<Filters>({});
   const settled = useSettled(text.trim());
   const q = text ? settled : "";
   const { point } = usePointInUse();
-  const mine = useMyVenues();
 
   const { withinKm, ...traits } = filters;
   const params = { ...traits, q, near: point && toNearParam(point, area ? undefined : withinKm) };
@@ -53,59 +54,47 @@ export function VenuesScreen() {
     if (nextArea) setPane("list");
   }
 
+  const controls = (
+    <Column gap={0} style={{ paddingHorizontal: PAGE_PADDING }}>
+      {pane !== "mine" && (
+        <Column gap={8} style={{ paddingTop: 12 }}>
+          <Field
+            hideLabel
+            label="Venue, town, state or ZIP"
+            placeholder="Venue, town, state or ZIP"
+            value={text}
+            onChangeText={(typed) => search(typed)}
+            maxLength={VENUE_QUERY_LENGTH}
+            autoCorrect={false}
+            returnKeyType="search"
+            trailing={
+              text !== "" && <IconButton outlined icon="x" label="Clear search" onPress={() => search("")} />
+            }
+          />
+          <VenueFilters filters={filters} hasPoint={Boolean(point) && !area} onChange={setFilters} />
+        </Column>
+      )}
+      {pane !== "mine" && answer && (answer.place || area) ? (
+        <SearchSummary answer={answer} onSearch={search} />
+      ) : (
+        <PointInUse />
+      )}
+    </Column>
+  );
+
   return (
     <Screen
+      wide
       place="tab"
       title="Venues"
       scrolls={false}
       actions={<IconButton icon="plus" label="Add a venue" onPress={addVenue} />}
-      pinned={<TabStrip label="View" options={PANES} value={pane} onChange={setPane} />}
+      pinned={<TabStrip label="View" options={panes} value={pane} onChange={setPane} />}
     >
-      <Column gap={0} style={{ paddingHorizontal: PAGE_PADDING }}>
-        {pane !== "mine" && (
-          <Column gap={8} style={{ paddingTop: 12 }}>
-            <Field
-              hideLabel
-              label="Venue, town, state or ZIP"
-              placeholder="Venue, town, state or ZIP"
-              value={text}
-              onChangeText={(typed) => search(typed)}
-              maxLength={VENUE_QUERY_LENGTH}
-              autoCorrect={false}
-              returnKeyType="search"
-              trailing={
-                text !== "" && (
-                  <IconButton outlined icon="x" label="Clear search" onPress={() => search("")} />
-                )
-              }
-            />
-            <VenueFilters filters={filters} hasPoint={Boolean(point) && !area} onChange={setFilters} />
-          </Column>
-        )}
-        {pane !== "mine" && answer && (answer.place || area) ? (
-          <SearchSummary answer={answer} onSearch={search} />
-        ) : (
-          <PointInUse />
-        )}
-      </Column>
-      <Column grow>
-        {pane === "list" && (
-          <Loaded query={found}>
-            {(venues) => (
-              <VenueList
-                venues={venues}
-                from={origin}
-                onEnd={found.loadMore}
-                empty={
-                  <Empty icon="search" title="No courts found" hint="Try a nearby town, or fewer filters.">
-                    <Button icon="plus" label="Add a missing venue" onPress={addVenue} />
-                  </Empty>
-                }
-              />
-            )}
-          </Loaded>
-        )}
-        {pane === "map" && (
+      {controls}
+      <Row grow gap={0} style={{ alignItems: "stretch" }}>
+        {pane === "list" && <FoundVenues found={found} from={origin} onShowMine={() => setPane("mine")} />}
+        {(pane === "map" || (pane === "list" && fitsTwoColumns)) && (
           <VenueMapPane
             start={start}
             origin={origin}
@@ -113,24 +102,8 @@ export function VenuesScreen() {
             onSearchArea={(view) => search("", view)}
           />
         )}
-        {pane === "mine" && (
-          <Loaded query={mine}>
-            {(venues) => (
-              <VenueList
-                venues={venues}
-                from={point}
-                empty={
-                  <Empty
-                    icon="map-pin"
-                    title="No venues yet"
-                    hint="Join the venues where you play to keep them here, even with no signal."
-                  />
-                }
-              />
-            )}
-          </Loaded>
-        )}
-      </Column>
+        {pane === "mine" && <MyVenues from={point} />}
+      </Row>
       <VenueCredit />
     </Screen>
   );

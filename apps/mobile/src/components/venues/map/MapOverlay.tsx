@@ -5,8 +5,8 @@ import { Text } from "@/components/ui";
 
 import { labelMarker, type CanvasProps } from "./canvas";
 import { ORIGIN_SIZE, OriginDot, Pin, PIN_SIZE } from "./Pin";
-import { LABEL_HEIGHT, placeLabels, type Pixel } from "./placeLabels";
-import { toPixel } from "./projection";
+import { LABEL_HEIGHT, placeLabels } from "./placeLabels";
+import { toPixel, type Pixel } from "./projection";
 
 const centredOn = ({ x, y }: Pixel, width: number, height = width) =>
   ({ position: "absolute", left: x - width / 2, top: y - height / 2, width }) as const;

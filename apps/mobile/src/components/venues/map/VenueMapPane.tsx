@@ -90,6 +90,6 @@ export function VenueMapPane({ start, origin, params, onSearchArea }: Props) {
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: "hidden", borderTopWidth: 1, borderBottomWidth: 1 },
   zoom: { position: "absolute", right: 8, top: 8 },
-  area: { position: "absolute", top: 8, alignSelf: "center" },
+  area: { position: "absolute", top: 8, left: 8, maxWidth: "75%" },
   foot: { position: "absolute", left: 8, right: 8, bottom: 8 }
 });

@@ -1,11 +1,6 @@
 import type { GeoPoint, VenueMap } from "@pickleball/shared";
 
-import type { MapSize } from "./projection";
-
-export interface Pixel {
-  x: number;
-  y: number;
-}
+import type { MapSize, Pixel } from "./projection";
 
 interface Box extends Pixel {
   width: number;

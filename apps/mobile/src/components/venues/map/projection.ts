@@ -5,6 +5,11 @@ export interface MapSize {
   height: number;
 }
 
+export interface Pixel {
+  x: number;
+  y: number;
+}
+
 export const COUNTRY_VIEW: MapView = { lat: 38.5, lng: -96, latSpan: 26, lngSpan: 62 };
 
 const RADIANS = Math.PI / 180;
@@ -46,14 +51,22 @@ export function toPixel(view: MapView, { width, height }: MapSize, point: GeoPoi
   };
 }
 
-export function dragView(view: MapView, { width }: MapSize, dx: number, dy: number): MapView {
-  const degrees = view.lngSpan / width;
-  return { ...view, lat: toLatitude(toNorthing(view.lat) + dy * degrees), lng: view.lng - dx * degrees };
+/** Moves what is under the pixel `from` to the pixel `to`, and magnifies it by `factor`. */
+export function grabView(view: MapView, size: MapSize, from: Pixel, to: Pixel, factor: number): MapView {
+  const { width, height } = size;
+  const { lngSpan } = fitView({ ...view, latSpan: 0, lngSpan: view.lngSpan / factor }, size);
+  const [before, after] = [view.lngSpan / width, lngSpan / width];
+  const lng = view.lng + (from.x - width / 2) * before - (to.x - width / 2) * after;
+  const northing = toNorthing(view.lat) - (from.y - height / 2) * before + (to.y - height / 2) * after;
+  return fitView({ lat: toLatitude(northing), lng, latSpan: 0, lngSpan }, size);
 }
 
 export function zoomView(view: MapView, factor: number): MapView {
   return { ...view, latSpan: view.latSpan / factor, lngSpan: view.lngSpan / factor };
 }
+
+export const kmPerPixel = ({ lat, lngSpan }: MapView, { width }: MapSize) =>
+  (lngSpan * Math.cos(lat * RADIANS) * KM_PER_DEGREE) / width;
 
 /** The circle that takes in the whole view. */
 export function radiusOfView({ lat, latSpan, lngSpan }: MapView): number {

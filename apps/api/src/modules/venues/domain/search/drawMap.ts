@@ -17,6 +17,8 @@ import type { Catalog } from "./readSearch.ts";
 // Six markers fit across a phone with room for a thumb on each.
 const ACROSS = 6;
 const MOST_TOWNS = 14;
+/** A view of the whole country names no village, even where there is room. */
+const PEOPLE_PER_DEGREE = 1000;
 const SMALLEST_SPAN = 0.004;
 
 const eastOf = (from: GeoPoint, point: GeoPoint) => wrapLongitude(point.lng - from.lng);
@@ -78,7 +80,7 @@ function labelTowns(towns: Town[], view: MapView) {
   const cell = cellOf(view);
   const labelled: Town[] = [];
   for (const town of towns) {
-    if (labelled.length === MOST_TOWNS) break;
+    if (labelled.length === MOST_TOWNS || town.population < (view.lngSpan - 2) * PEOPLE_PER_DEGREE) break;
     if (!isInView(view, town, 0.5)) continue;
     const collides = labelled.some(
       (other) => Math.abs(other.lat - town.lat) < cell.lat && Math.abs(eastOf(other, town)) < 2 * cell.lng
