@@ -43,7 +43,7 @@ test("a host posts an event, a player joins by code and checks in, and the desk 
   await phone.tap("Check in");
   await desk.see("1 checked in");
 
-  await desk.fill("Walk-in's name", "Walter");
+  await desk.fill("Find a name, or add a walk-in", "Walter");
   await desk.tap("Add walk-in");
   await desk.see("2 checked in");
   await desk.tap("Ann", "switch");

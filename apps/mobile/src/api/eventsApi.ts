@@ -1,6 +1,7 @@
 import {
   EVENTS_TAG,
   type EntryState,
+  type EventDetails,
   type EventDraft,
   type EventEntry,
   type EventListQuery,
@@ -36,6 +37,10 @@ export const eventsApi = api.injectEndpoints({
       ...writes,
       query: (body) => ({ method: "POST", path: "/events", body })
     }),
+    changeEvent: build.mutation<PostedEvent, EventDetails & { id: string }>({
+      ...writes,
+      query: ({ id, ...body }) => ({ method: "PUT", path: `/events/${id}`, body })
+    }),
     joinEvent: build.mutation<EventEntry, string>({
       ...writes,
       query: (id) => ({ method: "POST", path: `/events/${id}/entries` })
@@ -46,7 +51,15 @@ export const eventsApi = api.injectEndpoints({
         method: "PUT",
         path: `/events/${eventId}/entries/${profileId}`,
         body: { state }
-      })
+      }),
+      async onQueryStarted({ eventId }, { dispatch, queryFulfilled }): Promise<void> {
+        const saved = (await queryFulfilled.catch(() => null))?.data;
+        dispatch(
+          eventsApi.util.updateQueryData("eventEntries", eventId, (page) => {
+            page.items = page.items.map((entry) => (entry.profileId === saved?.profileId ? saved : entry));
+          })
+        );
+      }
     })
   })
 });
@@ -58,6 +71,7 @@ export const {
   useEventPlayQuery,
   useEventEntriesQuery,
   usePostEventMutation,
+  useChangeEventMutation,
   useJoinEventMutation,
   useSetEntryMutation
 } = eventsApi;

@@ -40,7 +40,9 @@ export function EventActions({ event }: { event: PostedEvent }) {
             grow
             label="Leave"
             disabled={busy}
-            onPress={() => (myState === "checked_in" ? setLeaving(true) : run("left"))}
+            onPress={() =>
+              myState === "checked_in" || event.status === "full" ? setLeaving(true) : run("left")
+            }
           />
         ) : (
           <Button grow kind={kind} label="Join" busy={busy} onPress={() => run("joined")} />
@@ -69,7 +71,11 @@ export function EventActions({ event }: { event: PostedEvent }) {
         <ConfirmSheet
           destructive
           title="Leave this event?"
-          message="You won't be drawn again, and your place goes to someone else. Your results so far stay."
+          message={
+            myState === "checked_in"
+              ? "You won't be drawn again, and your place goes to someone else. Your results so far stay."
+              : "It is full, so you may not get your place back."
+          }
           confirmLabel="Leave the event"
           onConfirm={() => run("left")}
           onClose={() => setLeaving(false)}

@@ -1,29 +1,24 @@
-import { eventPath, type PostedEvent } from "@pickleball/shared";
-import { router, useFocusEffect } from "expo-router";
+import type { PostedEvent } from "@pickleball/shared";
+import { useFocusEffect } from "expo-router";
 import { useCallback, useRef, type ReactNode } from "react";
 
 import { useEventsInfiniteQuery, type EventFilter } from "@/api/eventsApi";
 import { explainFailure, NO_CONNECTION } from "@/api/failure";
-import { Badge, Button, ListRow, Loading, Note, RowGroup } from "@/components/ui";
-import { showDistance } from "@/components/venues/distance";
+import { Button, Loading, Note, RowGroup } from "@/components/ui";
 
-import { describePlaces, describeStanding, describeStart } from "./describeEvent";
+import { EventRow } from "./EventRow";
 
-function EventRow({ event }: { event: PostedEvent }) {
-  const distance = event.distanceKm !== undefined && showDistance(event.distanceKm);
-  const where = [event.venue?.name, distance, describePlaces(event)].filter(Boolean).join(" · ");
-  return (
-    <ListRow
-      title={event.title}
-      detail={`${describeStart(event.startsAt)}\n${where}`}
-      trailing={<Badge {...describeStanding(event)} />}
-      onPress={() => router.push(eventPath(event.code))}
-    />
-  );
+interface Props {
+  filter: EventFilter;
+  /** Shown until the server answers. */
+  lastSeen?: PostedEvent[];
+  /** Those that the page shows already. */
+  except?: PostedEvent[];
+  empty: ReactNode;
 }
 
 /** Events, soonest first. It sits in a page that scrolls. */
-export function EventList({ filter, empty }: { filter: EventFilter; empty: ReactNode }) {
+export function EventList({ filter, lastSeen, except = [], empty }: Props) {
   const { currentData, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } =
     useEventsInfiniteQuery(filter);
   const wasShown = useRef(false);
@@ -35,7 +30,8 @@ export function EventList({ filter, empty }: { filter: EventFilter; empty: React
     }, [refetch])
   );
 
-  const events = currentData?.pages.flatMap((page) => page.items);
+  const listed = currentData?.pages.flatMap((page) => page.items) ?? lastSeen;
+  const events = listed?.filter(({ id }) => !except.some((shown) => shown.id === id));
   if (!events && !error) return <Loading />;
   if (!events) {
     return (
@@ -45,12 +41,12 @@ export function EventList({ filter, empty }: { filter: EventFilter; empty: React
       />
     );
   }
-  if (events.length === 0) return empty;
+  if (events.length === 0 && !hasNextPage) return empty;
   return (
     <>
       <RowGroup>
         {events.map((event) => (
-          <EventRow key={event.id} event={event} />
+          <EventRow key={event.id} event={event} namesVenue={!filter.venueId} />
         ))}
       </RowGroup>
       {hasNextPage && (

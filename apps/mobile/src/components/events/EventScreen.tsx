@@ -1,6 +1,8 @@
+import { eventPath } from "@pickleball/shared";
+import { router } from "expo-router";
 import { useState } from "react";
 
-import { Screen, TabStrip } from "@/components/ui";
+import { IconButton, Screen, TabStrip } from "@/components/ui";
 import { useRoutedEvent } from "@/hooks/events/useRoutedEvent";
 
 import { EventActions } from "./EventActions";
@@ -21,6 +23,15 @@ export function EventScreen() {
   return (
     <Screen
       title={event.title}
+      actions={
+        event.isHost && (
+          <IconButton
+            icon="edit-2"
+            label="Edit event"
+            onPress={() => router.push(`${eventPath(event.code)}/edit`)}
+          />
+        )
+      }
       pinned={<TabStrip label="Event" options={TABS} value={tab} onChange={setTab} />}
       footer={<EventActions event={event} />}
     >

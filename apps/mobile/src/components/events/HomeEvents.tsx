@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 
 import { Button, Row, Section, Text } from "@/components/ui";
+import { useMyEvents } from "@/hooks/events/useMyEvents";
 
 import { EventList } from "./EventList";
 
@@ -14,20 +15,21 @@ export function JoinActions() {
 }
 
 export function HomeEvents() {
+  const mine = useMyEvents();
   return (
     <>
       <Section title="My upcoming events">
         <EventList
           filter={{ list: "mine" }}
+          lastSeen={mine}
           empty={<Text tone="muted">Events that you join or host show here.</Text>}
         />
       </Section>
       <Section title="Events at my venues">
         <EventList
           filter={{ list: "myVenues" }}
-          empty={
-            <Text tone="muted">Nothing posted. Join the venues where you play to see their events.</Text>
-          }
+          except={mine}
+          empty={<Text tone="muted">Join the venues where you play, and their new events show here.</Text>}
         />
         <Button icon="map-pin" label="Nearby events" onPress={() => router.push("/nearby")} />
       </Section>

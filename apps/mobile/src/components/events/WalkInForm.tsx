@@ -1,29 +1,35 @@
 import { playerNameSchema } from "@pickleball/shared";
-import { useState } from "react";
 
 import { Button, Field } from "@/components/ui";
 import { useSessionCommands } from "@/hooks/session/useSessionCommands";
 import { useTask } from "@/hooks/useTask";
 import { newId } from "@/platform/newId";
 
+interface Props {
+  sessionId: string;
+  name: string;
+  onChange(name: string): void;
+}
+
 /** A walk-in is a guest of the session, so adding one needs neither an account nor a signal. */
-export function WalkInForm({ sessionId }: { sessionId: string }) {
-  const [name, setName] = useState("");
+export function WalkInForm({ sessionId, name, onChange }: Props) {
   const { send } = useSessionCommands(sessionId);
   const add = useTask(async () => {
     const { data: guestName, error } = playerNameSchema.safeParse(name);
     if (error) throw new Error(error.issues[0]?.message);
     await send({ type: "addPlayers", players: [{ id: newId(), guestName }] });
-    setName("");
+    onChange("");
   });
   return (
     <Field
-      label="Walk-in's name"
+      hideLabel
+      label="Find a name, or add a walk-in"
+      placeholder="Find, or add a walk-in"
       value={name}
       error={add.error}
       autoCapitalize="words"
-      onChangeText={setName}
-      onSubmitEditing={() => add.run()}
+      autoCorrect={false}
+      onChangeText={onChange}
       trailing={
         <Button
           icon="user-plus"

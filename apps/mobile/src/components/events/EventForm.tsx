@@ -1,24 +1,13 @@
 import { zodResolver } from "@hookform/resolvers/zod";
-import {
-  eventDraftSchema,
-  formatLabel,
-  MAX_SESSION_PLAYERS,
-  MAX_SINGLE_COURT_PLAYERS,
-  type EventDraft,
-  type Session,
-  type Venue
-} from "@pickleball/shared";
-import { useState } from "react";
+import { eventDetailsSchema, type EventDetails, type PostedEvent } from "@pickleball/shared";
+import { useState, type ReactNode } from "react";
 import { Controller, useForm } from "react-hook-form";
 
-import { usePostEventMutation } from "@/api/eventsApi";
-import { Button, ChoiceCards, Note, Screen, Stepper } from "@/components/ui";
+import { Button, ChoiceCards, Note, Screen, Stepper, Unsaved } from "@/components/ui";
 import { DateTimeField } from "@/components/ui/DateTimeField";
 import { FormField } from "@/components/ui/FormField";
 import { VenuePicker } from "@/components/venues/VenuePicker";
 import { useTask } from "@/hooks/useTask";
-
-const HALF_HOUR_MS = 30 * 60_000;
 
 const VISIBILITIES = [
   { value: "public", label: "Public", detail: "Listed at its venue and to players nearby.", icon: "globe" },
@@ -30,43 +19,39 @@ const VISIBILITIES = [
   }
 ] as const;
 
-function countPlaces({ format, players }: Session) {
-  if (format !== "single_court") return MAX_SESSION_PLAYERS;
-  return Math.max(
-    1,
-    MAX_SINGLE_COURT_PLAYERS - players.filter((player) => player.presence !== "left").length
-  );
+interface Props {
+  title: string;
+  saveLabel: string;
+  start: EventDetails & Pick<PostedEvent, "venue">;
+  places: { min: number; max: number };
+  onSave(details: EventDetails): unknown;
+  children?: ReactNode;
 }
 
-const suggestDraft = (session: Session): EventDraft => ({
-  sessionId: session.id,
-  title: session.theme ?? formatLabel(session.format),
-  venueId: null,
-  startsAt: new Date(Math.ceil(Date.now() / HALF_HOUR_MS) * HALF_HOUR_MS).toISOString(),
-  capacity: Math.min(countPlaces(session), Math.max(session.courts * 4, session.teams.length * 2)),
-  visibility: "public"
-});
-
-export function PostEventForm({ session }: { session: Session }) {
-  const [venue, setVenue] = useState<Venue | null>(null);
-  const [suggested] = useState(() => suggestDraft(session));
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(eventDraftSchema),
-    defaultValues: suggested
+export function EventForm({ title, saveLabel, start, places, onSave, children }: Props) {
+  const [venue, setVenue] = useState(start.venue);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(eventDetailsSchema),
+    defaultValues: start
   });
-  const [postEvent] = usePostEventMutation();
-  const post = useTask((draft: EventDraft) => postEvent(draft).unwrap());
+  const save = useTask(onSave);
 
   return (
     <Screen
-      title="Post as event"
+      title={title}
       footer={
         <>
-          <Note tone="danger" text={post.error} />
-          <Button kind="primary" label="Post event" busy={post.busy} onPress={handleSubmit(post.run)} />
+          <Note tone="danger" text={save.error} />
+          <Button
+            kind="primary"
+            label={saveLabel}
+            busy={save.busy}
+            onPress={handleSubmit((details) => save.run(details))}
+          />
         </>
       }
     >
+      <Unsaved when={formState.isDirty} />
       <FormField control={control} name="title" label="Title" />
       <Controller
         control={control}
@@ -103,8 +88,7 @@ export function PostEventForm({ session }: { session: Session }) {
           <Stepper
             label="Capacity"
             detail="How many can join"
-            min={1}
-            max={countPlaces(session)}
+            {...places}
             value={field.value}
             onChange={field.onChange}
           />
@@ -123,6 +107,7 @@ export function PostEventForm({ session }: { session: Session }) {
           />
         )}
       />
+      {children}
     </Screen>
   );
 }
