@@ -2,7 +2,7 @@ import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
 import { createLeague, playOut, startWeek, TEAM_NAMES } from "../apps/api/tests/modules/compete/support.ts";
-import { ok } from "../apps/api/tests/support/client.ts";
+import { eventually, ok } from "../apps/api/tests/support/client.ts";
 import { startTestServer } from "../apps/api/tests/support/testServer.ts";
 import { startBrowser } from "./support/browser.ts";
 
@@ -110,4 +110,53 @@ test("a round robin is built in the wizard and played to its winner", async () =
   await phone.see("See results");
   await phone.tap("Back");
   await phone.see(`Winner: ${kitchen}`);
+});
+
+test("after a restart with no signal a tournament opens and is scored, and the server gets the result", async () => {
+  const ada = await server.signUp("Ada");
+  const plan = { kind: "single_elim", courts: 2, startsAt: "2099-03-06T15:00:00Z", slotMin: 20 };
+  const teams = TEAM_NAMES.map((name) => ({ name }));
+  const { id } = await ok(ada.post("/tournaments", { ...plan, name: "Spring Open", teams }));
+  const phone = await open(server, { person: ada, path: "/compete" });
+  await phone.tap(/Spring Open/);
+  await phone.see("Start play");
+  await eventually(() => phone.page.evaluate(`JSON.stringify(localStorage).includes("${gains}")`));
+
+  await phone.page.waitForFunction("navigator.serviceWorker.controller");
+  await phone.setOffline(true);
+  await phone.page.reload();
+  await phone.tap("Start play");
+  await beat(phone, gains, dinkers);
+  await beat(phone, lobsters, kitchen);
+  await beat(phone, gains, lobsters);
+  await phone.see("See results");
+  await phone.tap("Back");
+  await phone.see(`Winner: ${gains}`);
+  await phone.setOffline(false);
+  await eventually(async () => (await ok(ada.get(`/tournaments/${id}`))).status === "finished");
+  assert.equal((await ok(ada.get(`/sessions/${id}/standings`))).items[0].name, gains);
+});
+
+test("a half-made league or team is not dropped without a question", async () => {
+  const phone = await open(server, { person: await server.signUp("Ada"), path: "/compete" });
+  await phone.tap("New league");
+  await phone.fill("League name", "Club League");
+  await phone.tap("Back");
+  await phone.tap("Keep editing");
+  await phone.tap("Create league");
+  await phone.tap("Add team");
+  await phone.fill("Team name", dinkers);
+  await phone.tap("Close");
+  await phone.tap("Keep editing");
+  await phone.tap("Save team");
+  await phone.see("No players named");
+});
+
+test("a player who is taken off the roster stops seeing the league", async () => {
+  const [ada, bo] = [await server.signUp("Ada"), await server.signUp("Bo")];
+  const league = await createLeague(ada, [[bo]]);
+  const phone = await open(server, { person: bo, path: `/league/${league.id}` });
+  await phone.see(lobsters);
+  await ok(ada.delete(`${league.path}/teams/${league.teams[0].id}`));
+  await phone.see("No such league");
 });

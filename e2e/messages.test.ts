@@ -64,3 +64,27 @@ test("offline, a send fails and keeps its text, and a reconnect brings each miss
   assert.deepEqual(lines.sort(), ["Line 1", "Line 2", "Line 3", "Line 4"]);
   await eventually(async () => (await ok(cy.get(`/conversations/${id}`))).unread === 0);
 });
+
+test("blocking closes a direct chat until it is undone, and an owner renames a group for everyone", async () => {
+  const [ed, flo] = [await server.signUp("Ed"), await server.signUp("Flo")];
+  const { id } = await ok(flo.post("/conversations", { profileId: ed.id }));
+  const say = (body) => flo.post(`/conversations/${id}/messages`, { body });
+  await ok(say("Hello"));
+  const phone = await open(server, { person: ed, path: `/chat/${id}` });
+  await phone.tap("Block or report");
+  await phone.tap(/^Block\s*Hides/);
+  await phone.see("You have blocked this player");
+  assert.equal((await say("Hello?")).status, 403);
+  await phone.tap("Unblock");
+  await send(phone, "Sorry");
+  await eventually(async () => (await typed(phone)) === "");
+
+  const group = await ok(ed.post("/groups", { name: "Regulars", memberIds: [flo.id] }));
+  await phone.page.goto(`/group/${group.id}`);
+  await phone.tap("Rename group");
+  await phone.fill("Group name", "Early birds");
+  await phone.tap("Save");
+  await phone.seeNo("Rename group");
+  await phone.see("Early birds");
+  assert.equal((await ok(flo.get(`/groups/${group.id}`))).name, "Early birds");
+});

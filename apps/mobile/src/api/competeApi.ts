@@ -10,7 +10,7 @@ import type {
   Tournament
 } from "@pickleball/shared";
 
-import { api } from "./api";
+import { api, byCursor } from "./api";
 import type { ServerCall } from "./callServer";
 
 /** Each of these answers with the whole league. */
@@ -44,8 +44,15 @@ function toCall(change: LeagueChange): ServerCall {
 
 const competeApi = api.injectEndpoints({
   endpoints: (build) => ({
-    leagues: build.query<Page<LeagueSummary>, void>({ query: () => "/leagues", providesTags: ["Leagues"] }),
-    league: build.query<League, string>({ query: (id) => `/leagues/${id}`, providesTags: ["League"] }),
+    leagues: build.infiniteQuery<Page<LeagueSummary>, void, string | null>({
+      infiniteQueryOptions: byCursor,
+      query: ({ pageParam: cursor }) => ({ path: "/leagues", query: { cursor } }),
+      providesTags: ["Leagues"]
+    }),
+    league: build.query<League, string>({
+      query: (id) => `/leagues/${id}`,
+      providesTags: ["League", "Leagues"]
+    }),
     leagueStandings: build.query<Page<StandingRow>, string>({
       query: (id) => `/leagues/${id}/standings`,
       providesTags: ["League"]
@@ -58,8 +65,9 @@ const competeApi = api.injectEndpoints({
       query: toCall,
       invalidatesTags: ["League", "Leagues"]
     }),
-    tournaments: build.query<Page<Tournament>, void>({
-      query: () => "/tournaments",
+    tournaments: build.infiniteQuery<Page<Tournament>, void, string | null>({
+      infiniteQueryOptions: byCursor,
+      query: ({ pageParam: cursor }) => ({ path: "/tournaments", query: { cursor } }),
       providesTags: ["Tournaments"]
     }),
     tournament: build.query<Tournament, string>({ query: (id) => `/tournaments/${id}` }),
@@ -71,12 +79,12 @@ const competeApi = api.injectEndpoints({
 });
 
 export const {
-  useLeaguesQuery,
+  useLeaguesInfiniteQuery,
   useLeagueQuery,
   useLeagueStandingsQuery,
   useCreateLeagueMutation,
   useChangeLeagueMutation,
-  useTournamentsQuery,
+  useTournamentsInfiniteQuery,
   useTournamentQuery,
   usePublishTournamentMutation
 } = competeApi;

@@ -4,6 +4,7 @@ import { useState } from "react";
 
 import { useOpenDirectChatMutation } from "@/api/chatApi";
 import { useGroupQuery } from "@/api/groupApi";
+import { WhileMember } from "@/components/shell/WhileMember";
 import { Badge, Button, IconButton, ListRow, RowGroup, Screen, toastFailure } from "@/components/ui";
 import { useMe } from "@/hooks/useMe";
 
@@ -11,7 +12,6 @@ import { countMembers } from "./chatWords";
 import { AddMembersSheet, RemoveSheet, RenameSheet } from "./GroupSheets";
 import { PersonRow } from "./PersonSearch";
 import { PersonSheet } from "./PersonSheet";
-import { WhileMember } from "./WhileMember";
 
 type OpenSheet = { kind: "rename" | "add" } | { kind: "member" | "remove"; person: Person };
 

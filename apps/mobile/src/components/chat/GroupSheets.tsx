@@ -8,7 +8,7 @@ import {
   useRemoveGroupMemberMutation,
   useRenameGroupMutation
 } from "@/api/groupApi";
-import { Button, ConfirmSheet, Note, Sheet, toastDone } from "@/components/ui";
+import { Button, ConfirmSheet, Note, Sheet, toastDone, Unsaved } from "@/components/ui";
 import { FormField } from "@/components/ui/FormField";
 import { useMe } from "@/hooks/useMe";
 import { useTask } from "@/hooks/useTask";
@@ -22,7 +22,7 @@ interface Props {
 
 export function RenameSheet({ group: { id, name }, onClose }: Props) {
   const [renameGroup] = useRenameGroupMutation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(groupNameSchema),
     defaultValues: { name }
   });
@@ -39,7 +39,14 @@ export function RenameSheet({ group: { id, name }, onClose }: Props) {
       onClose={onClose}
       footer={<Button kind="primary" label="Save" busy={save.busy} onPress={() => save.run()} />}
     >
-      <FormField control={control} name="name" label="Group name" autoFocus />
+      <FormField
+        control={control}
+        name="name"
+        label="Group name"
+        autoFocus
+        onSubmitEditing={() => save.run()}
+      />
+      <Unsaved when={formState.isDirty} />
       <Note tone="danger" text={save.error} />
     </Sheet>
   );

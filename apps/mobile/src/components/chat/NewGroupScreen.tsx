@@ -5,7 +5,7 @@ import { useState } from "react";
 import { useForm } from "react-hook-form";
 
 import { useCreateGroupMutation } from "@/api/groupApi";
-import { Button, IconButton, Note, RowGroup, Screen, Section } from "@/components/ui";
+import { Button, IconButton, Note, RowGroup, Screen, Section, Unsaved } from "@/components/ui";
 import { FormField } from "@/components/ui/FormField";
 import { useTask } from "@/hooks/useTask";
 import { newId } from "@/platform/newId";
@@ -17,7 +17,7 @@ export function NewGroupScreen() {
   const [people, setPeople] = useState<Person[]>([]);
   const memberIds = people.map((person) => person.id);
   const [createGroup] = useCreateGroupMutation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(groupNameSchema),
     defaultValues: { name: "" }
   });
@@ -38,7 +38,7 @@ export function NewGroupScreen() {
         </>
       }
     >
-      <FormField control={control} name="name" label="Group name" placeholder="Tuesday regulars" />
+      <FormField control={control} name="name" label="Group name" placeholder="Such as Tuesday regulars" />
       <PersonSearch except={memberIds} onPick={(person) => setPeople([person, ...people])} />
       {people.length > 0 && (
         <Section title={`You and ${people.length} more`}>
@@ -60,6 +60,7 @@ export function NewGroupScreen() {
           </RowGroup>
         </Section>
       )}
+      <Unsaved when={formState.isDirty || people.length > 0} />
     </Screen>
   );
 }

@@ -18,7 +18,13 @@ export function PersonRow({ person, ...rest }: { person: Person } & Partial<Comp
   );
 }
 
-export function PersonSearch({ except = [], onPick }: { except?: string[]; onPick(person: Person): void }) {
+interface Props {
+  label?: string;
+  except?: string[];
+  onPick(person: Person): void;
+}
+
+export function PersonSearch({ label = "Find a player", except = [], onPick }: Props) {
   const me = useMe();
   const [text, setText] = useState("");
   const name = peopleQuerySchema.safeParse({ q: useSettled(text) }).data?.q;
@@ -44,7 +50,7 @@ export function PersonSearch({ except = [], onPick }: { except?: string[]; onPic
   return (
     <>
       <Field
-        label="Find a player"
+        label={label}
         placeholder="Type a name"
         autoCorrect={false}
         maxLength={40}

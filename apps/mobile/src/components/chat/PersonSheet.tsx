@@ -4,9 +4,10 @@ import { setStringAsync } from "expo-clipboard";
 import { useState, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 
-import { useBlockedPeopleQuery, useFileReportMutation, useSetBlockedMutation } from "@/api/chatApi";
-import { ConfirmSheet, ListRow, Note, RowGroup, Sheet, toastDone } from "@/components/ui";
+import { useFileReportMutation, useSetBlockedMutation } from "@/api/chatApi";
+import { ConfirmSheet, ListRow, Note, RowGroup, Sheet, toastDone, Unsaved } from "@/components/ui";
 import { FormField } from "@/components/ui/FormField";
+import { useIsBlocked } from "@/hooks/chat/useIsBlocked";
 import { useTask } from "@/hooks/useTask";
 
 export interface Subject {
@@ -24,7 +25,7 @@ interface Props {
 
 function ReportSheet({ subject: { id, displayName, message }, onClose }: Props) {
   const [fileReport] = useFileReportMutation();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(reportReasonSchema),
     defaultValues: { reason: "" }
   });
@@ -46,6 +47,7 @@ function ReportSheet({ subject: { id, displayName, message }, onClose }: Props) 
       onClose={onClose}
     >
       <FormField control={control} name="reason" label="What happened?" multiline />
+      <Unsaved when={formState.isDirty} />
     </ConfirmSheet>
   );
 }
@@ -54,7 +56,7 @@ function ReportSheet({ subject: { id, displayName, message }, onClose }: Props) 
 export function PersonSheet({ subject, onClose, children }: Props) {
   const { id, displayName, message } = subject;
   const [isReporting, setReporting] = useState(false);
-  const isBlocked = useBlockedPeopleQuery().data?.items.some((person) => person.id === id) ?? false;
+  const isBlocked = useIsBlocked(id);
   const [setBlocked] = useSetBlockedMutation();
   const task = useTask(async (work: Promise<unknown>, outcome: string) => {
     await work;

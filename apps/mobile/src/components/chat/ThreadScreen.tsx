@@ -3,8 +3,10 @@ import { router, useLocalSearchParams } from "expo-router";
 import { useMemo, useState } from "react";
 import { FlatList } from "react-native";
 
-import { useChatQuery } from "@/api/chatApi";
-import { Empty, IconButton, Loaded, Loading, Note, Screen } from "@/components/ui";
+import { useChatQuery, useSetBlockedMutation } from "@/api/chatApi";
+import { WhileMember } from "@/components/shell/WhileMember";
+import { Button, Empty, IconButton, Loaded, Loading, Note, Screen, toastFailure } from "@/components/ui";
+import { useIsBlocked } from "@/hooks/chat/useIsBlocked";
 import { useThread } from "@/hooks/chat/useThread";
 import { PAGE_PADDING } from "@/theme";
 
@@ -12,7 +14,26 @@ import { countMembers } from "./chatWords";
 import { Composer } from "./Composer";
 import { MessageBubble } from "./MessageBubble";
 import { PersonSheet, type Subject } from "./PersonSheet";
-import { WhileMember } from "./WhileMember";
+
+function ThreadFooter({
+  chat: { id, groupId, partner },
+  messages
+}: {
+  chat: Conversation;
+  messages: ChatMessage[];
+}) {
+  const isBlocked = useIsBlocked(partner?.id);
+  const [setBlocked] = useSetBlockedMutation();
+  if (!groupId && !partner) return <Note text="This player has deleted their account." />;
+  if (!partner || !isBlocked) return <Composer chatId={id} thread={messages} />;
+  const unblock = () => setBlocked({ id: partner.id, isBlocked: false }).unwrap().catch(toastFailure);
+  return (
+    <Note
+      text="You have blocked this player."
+      action={<Button kind="quiet" label="Unblock" onPress={unblock} />}
+    />
+  );
+}
 
 function Thread({ chat }: { chat: Conversation }) {
   const { id, groupId, partner } = chat;
@@ -36,13 +57,7 @@ function Thread({ chat }: { chat: Conversation }) {
           )
         )
       }
-      footer={
-        groupId || partner ? (
-          <Composer chatId={id} thread={messages} />
-        ) : (
-          <Note text="This player has deleted their account." />
-        )
-      }
+      footer={<ThreadFooter chat={chat} messages={messages} />}
     >
       <Loaded query={query}>
         {() =>

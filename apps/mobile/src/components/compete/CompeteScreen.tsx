@@ -1,22 +1,48 @@
 import { TOURNAMENT_KINDS, WEEKDAY_NAMES } from "@pickleball/shared";
 import { router, useFocusEffect } from "expo-router";
-import { useCallback } from "react";
+import { useCallback, type ReactNode } from "react";
 
-import { useLeaguesQuery, useTournamentsQuery } from "@/api/competeApi";
-import { Button, Empty, ListRow, Loaded, Row, RowGroup, Screen, Section } from "@/components/ui";
+import { useLeaguesInfiniteQuery } from "@/api/competeApi";
+import { Button, Columns, Empty, ListRow, Loaded, Row, RowGroup, Screen, Section } from "@/components/ui";
+import { useSessionList } from "@/hooks/session/useSessionList";
 
 import { StatusBadge } from "./StatusBadge";
 import { showDayAndClock } from "./times";
+import { useMyTournaments } from "./tournament/useMyTournaments";
+
+interface ListProps<Item> {
+  title: string;
+  query: {
+    data?: Item[];
+    error?: unknown;
+    hasNextPage: boolean;
+    refetch(): unknown;
+    fetchNextPage(): unknown;
+  };
+  empty: ReactNode;
+  children(item: Item): ReactNode;
+}
+
+function CompetitionList<Item>({ title, query, empty, children }: ListProps<Item>) {
+  const { refetch } = query;
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  return (
+    <Section title={title}>
+      <Loaded query={query}>
+        {(items) => (items.length === 0 ? empty : <RowGroup>{items.map(children)}</RowGroup>)}
+      </Loaded>
+      {query.hasNextPage && (
+        <Button label="Show more" aria-label={`Show more: ${title}`} onPress={() => query.fetchNextPage()} />
+      )}
+    </Section>
+  );
+}
 
 export function CompeteScreen() {
-  const [leagues, tournaments] = [useLeaguesQuery(), useTournamentsQuery()];
-  const [reloadLeagues, reloadTournaments] = [leagues.refetch, tournaments.refetch];
-  useFocusEffect(
-    useCallback(() => {
-      void reloadLeagues();
-      void reloadTournaments();
-    }, [reloadLeagues, reloadTournaments])
-  );
+  const leagues = useLeaguesInfiniteQuery();
+  const tournaments = useMyTournaments();
+  const active = useSessionList("active").items;
+  const isLive = (id: string) => active.some((session) => session.id === id && session.status === "live");
 
   const footer = (
     <Row>
@@ -25,49 +51,40 @@ export function CompeteScreen() {
     </Row>
   );
   return (
-    <Screen title="Leagues" place="tab" footer={footer}>
-      <Section title="My leagues">
-        <Loaded query={leagues}>
-          {({ items }) =>
-            items.length === 0 ? (
-              <Empty icon="calendar" title="No leagues yet" hint="Start one, or ask an admin to add you." />
-            ) : (
-              <RowGroup>
-                {items.map(({ id, name, season, weekday }) => (
-                  <ListRow
-                    key={id}
-                    icon="calendar"
-                    title={name}
-                    detail={`${season} · ${WEEKDAY_NAMES[weekday]}s`}
-                    onPress={() => router.push(`/league/${id}`)}
-                  />
-                ))}
-              </RowGroup>
-            )
+    <Screen wide title="Leagues" place="tab" footer={footer}>
+      <Columns>
+        <CompetitionList
+          title="My leagues"
+          query={{ ...leagues, data: leagues.data?.pages.flatMap((page) => page.items) }}
+          empty={
+            <Empty icon="calendar" title="No leagues yet" hint="Start one, or ask an admin to add you." />
           }
-        </Loaded>
-      </Section>
-      <Section title="My tournaments">
-        <Loaded query={tournaments}>
-          {({ items }) =>
-            items.length === 0 ? (
-              <Empty icon="award" title="No tournaments yet" hint="Build a schedule for 4 to 32 teams." />
-            ) : (
-              <RowGroup>
-                {items.map(({ id, name, kind, startsAt, status }) => (
-                  <ListRow
-                    key={id}
-                    title={name}
-                    detail={`${TOURNAMENT_KINDS[kind]} · ${showDayAndClock(startsAt)}`}
-                    trailing={<StatusBadge status={status} />}
-                    onPress={() => router.push(`/tournament/${id}`)}
-                  />
-                ))}
-              </RowGroup>
-            )
-          }
-        </Loaded>
-      </Section>
+        >
+          {({ id, name, season, weekday }) => (
+            <ListRow
+              key={id}
+              title={name}
+              detail={`${season} · ${WEEKDAY_NAMES[weekday]}s`}
+              onPress={() => router.push(`/league/${id}`)}
+            />
+          )}
+        </CompetitionList>
+        <CompetitionList
+          title="My tournaments"
+          query={tournaments}
+          empty={<Empty icon="award" title="No tournaments yet" hint="Build a schedule for 4 to 32 teams." />}
+        >
+          {({ id, name, kind, startsAt, status }) => (
+            <ListRow
+              key={id}
+              title={name}
+              detail={`${TOURNAMENT_KINDS[kind]}\n${showDayAndClock(startsAt)}`}
+              trailing={<StatusBadge status={isLive(id) ? "live" : status} />}
+              onPress={() => router.push(`/tournament/${id}`)}
+            />
+          )}
+        </CompetitionList>
+      </Columns>
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ import { useForm } from "react-hook-form";
 
 import type { PickedPlayer } from "@/components/players/pickedPlayer";
 import { PlayerPicker, type PlayerPickerHandle } from "@/components/players/PlayerPicker";
-import { Button, ConfirmSheet, Note, Row, Sheet } from "@/components/ui";
+import { Button, ConfirmSheet, Note, Row, Sheet, Unsaved } from "@/components/ui";
 import { FormField } from "@/components/ui/FormField";
 import { useTask } from "@/hooks/useTask";
 import { newId } from "@/platform/newId";
@@ -17,6 +17,8 @@ export const makeEmptyTeam = (): Roster => ({ id: newId(), name: "", members: []
 
 const findTeamLimit = (count: number) =>
   count > MAX_TEAM_MEMBERS ? `A team holds at most ${MAX_TEAM_MEMBERS} players` : null;
+
+const listIds = (people: { id: string }[]) => people.map(({ id }) => id).join();
 
 interface Props {
   team: Roster;
@@ -79,7 +81,15 @@ export function TeamSheet({ team, teams, onSave, onRemove, onClose }: Props) {
   );
   return (
     <Sheet title={isNew ? "New team" : team.name} footer={footer} onClose={onClose}>
-      <FormField control={form.control} name="name" label="Team name" autoCapitalize="words" />
+      <FormField
+        control={form.control}
+        name="name"
+        label="Team name"
+        autoCapitalize="words"
+        autoFocus={isNew}
+        onSubmitEditing={form.handleSubmit(save.run)}
+      />
+      <Unsaved when={form.formState.isDirty || listIds(players) !== listIds(team.members)} />
       <PlayerPicker
         ref={picker}
         players={players}

@@ -4,19 +4,20 @@ import { useState } from "react";
 import { useController, useForm } from "react-hook-form";
 
 import { useChangeLeagueMutation } from "@/api/competeApi";
-import { Button, Note, Section, Sheet, Stepper } from "@/components/ui";
+import { Button, Note, Section, Sheet, Stepper, Unsaved } from "@/components/ui";
 import { FormField } from "@/components/ui/FormField";
 import { useTask } from "@/hooks/useTask";
 
 import { AdminList } from "./AdminList";
 
 export function EditLeagueSheet({ league, onClose }: { league: League; onClose(): void }) {
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(leagueDetailsSchema),
     defaultValues: league
   });
   const courts = useController({ control, name: "courts" }).field;
   const [admins, setAdmins] = useState(league.admins);
+  const [startAdmins] = useState(admins);
   const [changeLeague] = useChangeLeagueMutation();
   const save = useTask(async (details: LeagueDetails) => {
     const adminIds = admins.map((admin) => admin.id);
@@ -38,6 +39,7 @@ export function EditLeagueSheet({ league, onClose }: { league: League; onClose()
       <Section title="Admins">
         <AdminList admins={admins} onChange={setAdmins} />
       </Section>
+      <Unsaved when={formState.isDirty || admins !== startAdmins} />
     </Sheet>
   );
 }

@@ -1,8 +1,9 @@
-import { leagueTopic, RANKING_EXPLANATIONS, WEEKDAY_NAMES } from "@pickleball/shared";
+import { leagueTopic, RANKING_EXPLANATIONS, WEEKDAY_NAMES, type League } from "@pickleball/shared";
 import { useLocalSearchParams } from "expo-router";
 import { useState } from "react";
 
 import { useLeagueQuery, useLeagueStandingsQuery } from "@/api/competeApi";
+import { WhileMember } from "@/components/shell/WhileMember";
 import { StandingsTable } from "@/components/standings/StandingsTable";
 import { Empty, IconButton, Loaded, Screen, TabStrip } from "@/components/ui";
 import { useMe } from "@/hooks/useMe";
@@ -29,33 +30,33 @@ function StandingsTab({ leagueId }: { leagueId: string }) {
   );
 }
 
-export function LeagueScreen() {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const me = useMe();
-  const query = useLeagueQuery(id);
-  useTopic(leagueTopic(id), query.refetch);
-  const [tab, setTab] = useState("Rosters");
+function LeagueDetail({ league }: { league: League }) {
+  const isAdmin = league.adminIds.includes(useMe().id);
+  // Rosters come first until the season starts, and the weeks from then on.
+  const [tab, setTab] = useState(league.weeks.some((week) => week.sessionId) ? "Weekly sessions" : "Rosters");
   const [isEditing, setEditing] = useState(false);
-  const { data } = query;
-  const isAdmin = data?.adminIds.includes(me.id) ?? false;
-
   return (
     <Screen
-      title={data?.name ?? "League"}
-      subtitle={data && `${data.season} · ${WEEKDAY_NAMES[data.weekday]}s`}
+      title={league.name}
+      subtitle={`${league.season} · ${WEEKDAY_NAMES[league.weekday]}s`}
       actions={isAdmin && <IconButton icon="edit-2" label="Edit league" onPress={() => setEditing(true)} />}
-      pinned={data && <TabStrip label="League" options={TABS} value={tab} onChange={setTab} />}
+      pinned={<TabStrip label="League" options={TABS} value={tab} onChange={setTab} />}
     >
-      <Loaded query={query}>
-        {(league) => (
-          <>
-            {tab === "Rosters" && <RostersTab league={league} isAdmin={isAdmin} />}
-            {tab === "Weekly sessions" && <WeeksTab league={league} isAdmin={isAdmin} />}
-            {tab === "Standings" && <StandingsTab leagueId={id} />}
-            {isEditing && <EditLeagueSheet league={league} onClose={() => setEditing(false)} />}
-          </>
-        )}
-      </Loaded>
+      {tab === "Rosters" && <RostersTab league={league} isAdmin={isAdmin} />}
+      {tab === "Weekly sessions" && <WeeksTab league={league} isAdmin={isAdmin} />}
+      {tab === "Standings" && <StandingsTab leagueId={league.id} />}
+      {isEditing && <EditLeagueSheet league={league} onClose={() => setEditing(false)} />}
     </Screen>
+  );
+}
+
+export function LeagueScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useLeagueQuery(id);
+  useTopic(leagueTopic(id), query.refetch);
+  return (
+    <WhileMember title="League" query={query}>
+      {(league) => <LeagueDetail league={league} />}
+    </WhileMember>
   );
 }

@@ -15,7 +15,7 @@ import type * as z from "zod";
 
 import { useCreateLeagueMutation } from "@/api/competeApi";
 import { GameRuleFields } from "@/components/setup/GameRuleFields";
-import { Button, Chip, Note, Row, Screen, Section, Stepper } from "@/components/ui";
+import { Button, Note, Screen, Section, Segments, Stepper, Unsaved } from "@/components/ui";
 import { DateTimeField } from "@/components/ui/DateTimeField";
 import { FormField } from "@/components/ui/FormField";
 import { useTask } from "@/hooks/useTask";
@@ -23,6 +23,9 @@ import { newId } from "@/platform/newId";
 
 import { AdminList } from "./AdminList";
 import { findNextWeekday } from "../times";
+
+const WEEKDAYS = WEEKDAY_NAMES.map((name, value) => ({ value, label: name.slice(0, 3) }));
+const USUAL_PLAY = { ...DEFAULT_COMPETITION_RULES, courts: 2 };
 
 export function NewLeagueScreen() {
   const [defaultValues] = useState<z.input<typeof newLeagueSchema>>(() => ({
@@ -33,10 +36,13 @@ export function NewLeagueScreen() {
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     weekCount: 6
   }));
-  const { control, handleSubmit } = useForm({ resolver: zodResolver(newLeagueSchema), defaultValues });
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(newLeagueSchema),
+    defaultValues
+  });
   const start = useController({ control, name: "startsAt" });
   const weeks = useController({ control, name: "weekCount" }).field;
-  const [play, setPlay] = useState({ ...DEFAULT_COMPETITION_RULES, courts: 2 });
+  const [play, setPlay] = useState(USUAL_PLAY);
   const [admins, setAdmins] = useState<League["admins"]>([]);
   // The date field keeps its own text, so it is made afresh when a weekday moves the date.
   const [dateKey, setDateKey] = useState(0);
@@ -63,18 +69,7 @@ export function NewLeagueScreen() {
     <Screen title="New league" footer={footer}>
       <FormField control={control} name="name" label="League name" autoCapitalize="words" />
       <FormField control={control} name="season" label="Season" autoCapitalize="words" />
-      <Section title="Weekday">
-        <Row wrap>
-          {WEEKDAY_NAMES.map((name, weekday) => (
-            <Chip
-              key={name}
-              label={name.slice(0, 3)}
-              chosen={weekday === first.getDay()}
-              onPress={() => chooseWeekday(weekday)}
-            />
-          ))}
-        </Row>
-      </Section>
+      <Segments label="Weekday" options={WEEKDAYS} value={first.getDay()} onChange={chooseWeekday} />
       <DateTimeField
         key={dateKey}
         label="First week"
@@ -95,6 +90,7 @@ export function NewLeagueScreen() {
       <Section title="Admins besides you">
         <AdminList admins={admins} onChange={setAdmins} />
       </Section>
+      <Unsaved when={formState.isDirty || play !== USUAL_PLAY || admins.length > 0} />
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { Refusal, type LeagueWeek } from "@pickleball/shared";
 import { useState } from "react";
 
 import { useChangeLeagueMutation } from "@/api/competeApi";
-import { Button, ConfirmSheet, Note, Sheet } from "@/components/ui";
+import { Button, ConfirmSheet, Note, Sheet, Unsaved } from "@/components/ui";
 import { DateTimeField } from "@/components/ui/DateTimeField";
 import { useTask } from "@/hooks/useTask";
 
@@ -48,6 +48,7 @@ export function WeekSheet({ week: shown, onClose }: { week: LeagueWeek; onClose(
   return (
     <Sheet title={`Week ${week}`} footer={footer} onClose={onClose}>
       <DateTimeField label="Starts" value={startsAt} onChange={setStartsAt} />
+      <Unsaved when={startsAt !== shown.startsAt} />
     </Sheet>
   );
 }

@@ -13,9 +13,10 @@ interface Props {
   schedule: TournamentSchedule;
   teams: SessionTeam[];
   rounds?: Round[];
+  ownTeamId?: string | null;
 }
 
-export function ScheduleList({ schedule: { items, endsAt, byes }, teams, rounds = [] }: Props) {
+export function ScheduleList({ schedule: { items, endsAt, byes }, teams, rounds = [], ownTeamId }: Props) {
   const [shown, setShown] = useState(MATCHES_A_PAGE);
   const nameOf = (id: string | null, feeder?: number | null) =>
     teams.find((team) => team.id === id)?.name ?? `Winner of match ${feeder}`;
@@ -24,10 +25,13 @@ export function ScheduleList({ schedule: { items, endsAt, byes }, teams, rounds 
   function drawMatch({ number, slot, court, stage, teamA, teamB, feederA, feederB }: ScheduledMatch) {
     const game = rounds[slot - 1]?.games.find((it) => it.teamA === teamA);
     const ending = game?.status === "void" ? "No result" : game?.ending === "forfeit" && "Forfeit";
+    const isOwn = Boolean(ownTeamId) && (teamA === ownTeamId || teamB === ownTeamId);
     return (
-      <Card key={number} style={{ gap: 4, paddingVertical: 12 }}>
+      <Card key={number} highlighted={isOwn} style={{ gap: 4, paddingVertical: 12 }}>
         <Text variant="small" tone="muted">
-          {[`Match ${number}`, `Court ${court}`, stage, ending].filter(Boolean).join(" · ")}
+          {[`Match ${number}`, `Court ${court}`, stage, ending, isOwn && "Your team"]
+            .filter(Boolean)
+            .join(" · ")}
         </Text>
         <MatchSides names={[nameOf(teamA, feederA), nameOf(teamB, feederB)]} game={game} />
       </Card>

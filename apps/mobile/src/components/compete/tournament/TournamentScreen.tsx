@@ -13,21 +13,23 @@ import { useState } from "react";
 import { useTournamentQuery } from "@/api/competeApi";
 import { NO_CONNECTION } from "@/api/failure";
 import { StandingsTable } from "@/components/standings/StandingsTable";
-import { Button, Failed, Loading, Note, Screen, TabStrip } from "@/components/ui";
+import { Button, Failed, IconButton, Loading, Note, Screen, TabStrip } from "@/components/ui";
 import { useSession } from "@/hooks/session/useSession";
 import { useSessionCommands } from "@/hooks/session/useSessionCommands";
 
 import { showDayAndClock } from "../times";
 import { Bracket } from "./Bracket";
 import { ScheduleList } from "./ScheduleList";
+import { useMyTournaments } from "./useMyTournaments";
 
 interface Props {
   tournament: Tournament;
   session: Session;
   isHost: boolean;
+  ownTeamId?: string | null;
 }
 
-function TournamentView({ tournament, session, isHost }: Props) {
+function TournamentView({ tournament, session, isHost, ownTeamId }: Props) {
   const { name, kind, startsAt } = tournament;
   const { id, status, teams, courts, rounds } = session;
   const tabs = [...(isKnockout(session) ? ["Bracket"] : []), "Schedule", "Standings"];
@@ -53,6 +55,13 @@ function TournamentView({ tournament, session, isHost }: Props) {
     <Screen
       title={name}
       subtitle={`${TOURNAMENT_KINDS[kind]} · ${showDayAndClock(startsAt)}`}
+      wide={isKnockout(session)}
+      actions={
+        isHost &&
+        status === "draft" && (
+          <IconButton icon="edit-2" label="Change or cancel" onPress={() => router.push(`/session/${id}`)} />
+        )
+      }
       pinned={
         <TabStrip
           label="Tournament"
@@ -70,12 +79,13 @@ function TournamentView({ tournament, session, isHost }: Props) {
         />
       )}
       {status === "cancelled" && <Note tone="danger" text="This tournament was cancelled." />}
-      {tab === "Bracket" && <Bracket session={session} />}
+      {tab === "Bracket" && <Bracket session={session} ownTeamId={ownTeamId} />}
       {tab === "Schedule" && (
         <ScheduleList
           schedule={scheduleTournament({ ...tournament, teams, courts }, rounds)}
           teams={teams}
           rounds={rounds}
+          ownTeamId={ownTeamId}
         />
       )}
       {tab === "Standings" && (
@@ -88,8 +98,13 @@ function TournamentView({ tournament, session, isHost }: Props) {
 export function TournamentScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { data, error, refetch } = useTournamentQuery(id);
-  const { session, status, isHost, reload } = useSession(id);
-  if (data && session) return <TournamentView tournament={data} session={session} isHost={isHost} />;
+  const kept = useMyTournaments().data?.find((it) => it.id === id);
+  const tournament = data ?? kept;
+  const { session, status, isHost, me, reload } = useSession(id);
+  if (tournament && session)
+    return (
+      <TournamentView tournament={tournament} session={session} isHost={isHost} ownTeamId={me?.teamId} />
+    );
   const failure = error ?? (status === "offline" && NO_CONNECTION);
   return (
     <Screen title="Tournament">

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import { useState } from "react";
 
 import { usePublishTournamentMutation } from "@/api/competeApi";
-import { goBack, Wizard } from "@/components/ui";
+import { Button, goBack, Note, Wizard } from "@/components/ui";
 import { useTask } from "@/hooks/useTask";
 
 import { KindStep, PreviewStep, TimesStep } from "./steps";
@@ -35,7 +35,8 @@ const STEPS = [
 ] as const;
 
 export function TournamentWizard() {
-  const { draft, change, forget } = useTournamentDraft();
+  const { draft, isSaved, change, forget } = useTournamentDraft();
+  const [isResumed, setResumed] = useState(isSaved);
   const [index, setIndex] = useState(0);
   const [hasTried, setTried] = useState(false);
   const [publishTournament] = usePublishTournamentMutation();
@@ -50,6 +51,10 @@ export function TournamentWizard() {
   function moveTo(next: number) {
     setTried(false);
     setIndex(next);
+  }
+  function startOver() {
+    forget();
+    setResumed(false);
   }
   function goOn() {
     if (findFault(draft)) return setTried(true);
@@ -68,6 +73,12 @@ export function TournamentWizard() {
       onBack={() => (index === 0 ? goBack() : moveTo(index - 1))}
       onNext={goOn}
     >
+      {isResumed && index === 0 && (
+        <Note
+          text={`This draft has ${draft.teams.length === 1 ? "1 team" : `${draft.teams.length} teams`}.`}
+          action={<Button kind="quiet" label="Start over" onPress={startOver} />}
+        />
+      )}
       <Body draft={draft} change={change} />
     </Wizard>
   );

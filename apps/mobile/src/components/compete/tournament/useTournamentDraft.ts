@@ -33,6 +33,7 @@ export function useTournamentDraft() {
   const draft = saved ?? fresh;
   return {
     draft,
+    isSaved: saved !== undefined,
     change: (fields: Partial<TournamentDraft>) => save({ ...draft, ...fields }),
     forget: () => save(undefined)
   };
