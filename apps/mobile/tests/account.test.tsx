@@ -27,6 +27,7 @@ test("deleting hands a league to the chosen successor and leaves nothing on the 
     routes: { "GET /me/duties": { items: [LEAGUE] }, "DELETE /me": {} }
   });
   await personStorage(ANN.id).write("remembered:draft", "Ann's draft");
+  await tap(/Bo takes over/);
   await tap("Cy", "radio");
   expect(setCrashReportUser).toHaveBeenLastCalledWith(ANN.id);
   await tap("Delete my account");
