@@ -1,6 +1,7 @@
+import { groupBy } from "@pickleball/shared";
+
 import { importVenues, loadShippedVenues } from "../modules/venues/application/importVenues.ts";
 import type { SiteFile, Skipped } from "../modules/venues/domain/catalog/site.ts";
-import { groupBy } from "../modules/venues/domain/groupBy.ts";
 import type { Job } from "./job.ts";
 
 const MOST_EXAMPLES = 5;

@@ -2,6 +2,7 @@ import {
   applyCommand,
   forgetPerson,
   formatLabel,
+  groupBy,
   SERVER_ACTOR,
   toSessionSummary,
   type NewNotice,
@@ -11,7 +12,6 @@ import {
 import type { Deps } from "../../../deps.ts";
 import type { PersonalData } from "../../../feature.ts";
 import { sendNotices } from "../../notices/application/notices.ts";
-import { groupBy } from "../../venues/domain/groupBy.ts";
 import { reviseSessions } from "./saveSession.ts";
 
 const HANDOVER = {

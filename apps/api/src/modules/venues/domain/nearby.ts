@@ -1,13 +1,12 @@
 import {
   greatCircleKm,
+  groupBy,
   isWithinKm,
   KM_PER_DEGREE,
   latitudeReach,
   wrapLongitude,
   type GeoPoint
 } from "@pickleball/shared";
-
-import { groupBy } from "./groupBy.ts";
 
 const BANDS_PER_DEGREE = 50;
 const bandOf = (lat: number) => Math.floor(lat * BANDS_PER_DEGREE);

@@ -1,8 +1,7 @@
 import { isDeepStrictEqual } from "node:util";
 
-import { SAME_VENUE_KM } from "@pickleball/shared";
+import { groupBy, SAME_VENUE_KM } from "@pickleball/shared";
 
-import { groupBy } from "../groupBy.ts";
 import { groupNearby, indexPoints } from "../nearby.ts";
 import type { Gazetteer } from "../places/gazetteer.ts";
 import { isSameVenue, mergeSites, type StoredVenue } from "./mergeSites.ts";

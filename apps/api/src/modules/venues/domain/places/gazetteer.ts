@@ -1,6 +1,5 @@
-import type { GeoPoint, StateOutline } from "@pickleball/shared";
+import { groupBy, type GeoPoint, type StateOutline } from "@pickleball/shared";
 
-import { groupBy } from "../groupBy.ts";
 import { indexPoints } from "../nearby.ts";
 import { toKey } from "../words.ts";
 import { NICKNAMES } from "./nicknames.ts";

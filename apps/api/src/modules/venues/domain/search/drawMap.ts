@@ -1,4 +1,5 @@
 import {
+  groupBy,
   wrapLongitude,
   type GeoPoint,
   type MapView,
@@ -8,7 +9,6 @@ import {
   type VenueMarker
 } from "@pickleball/shared";
 
-import { groupBy } from "../groupBy.ts";
 import { toPlace, townPlace } from "../places/findPlaces.ts";
 import type { Town } from "../places/gazetteer.ts";
 import { filterVenues } from "./findVenues.ts";
