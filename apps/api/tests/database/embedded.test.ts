@@ -24,6 +24,16 @@ test("every commit is synced to disk", async (t) => {
   }
 });
 
+test("a queue of queries lets other work in between them", async (t) => {
+  const { db, close } = await openEmbedded(DATA_DIR);
+  t.after(close);
+  let done = 0;
+  const queries = Array.from({ length: 20 }, () => db.execute(sql`select 1`).then(() => done++));
+  await new Promise(setImmediate);
+  assert.ok(done < 5);
+  await Promise.all(queries);
+});
+
 test("a second process is refused, and a killed one loses nothing and leaves no lock", async (t) => {
   const first = await spawnServer({ DATA_DIR });
   t.after(() => first.close());
