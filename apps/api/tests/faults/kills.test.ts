@@ -28,6 +28,8 @@ test(`${KILLS} kills of a server under load lose no acknowledged write, and appl
     await traffic.flow();
     await sleep(Math.random() * 2000);
     await server.close("SIGKILL");
+    // Its port may be given to another test's server.
+    traffic.url = null;
     server = await spawnServer(environment);
     // Before anyone's retry arrives, so that it is the server that catches up.
     pendingAdvances += await awaitAdvances(server.url, traffic);
