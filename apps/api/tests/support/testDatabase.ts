@@ -9,7 +9,7 @@ import { migrateEmbedded } from "../../src/database/embedded.ts";
 import { MIGRATIONS } from "../../src/database/options.ts";
 import { openPostgres } from "../../src/database/postgres.ts";
 
-export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
+export const POSTGRES_URL = process.env.TEST_DATABASE_URL || undefined;
 
 // Starting from a dump takes a fifth of the time that a new cluster does.
 async function readMigratedDump() {
