@@ -71,5 +71,5 @@ export const renameGroup = (deps: Deps, viewerId: string, id: string, name: stri
 export const removeGroupMember = (deps: Deps, viewerId: string, id: string, profileId: string) =>
   deps.transaction(async (tx) => {
     const chat = await lockGroup(tx, viewerId, id, profileId === viewerId ? "member" : "owner");
-    await dropMember(tx, chat, profileId);
+    await dropMember(tx, [chat], profileId);
   });

@@ -1,4 +1,4 @@
-import { personTopic, Refusal } from "@pickleball/shared";
+import { personTopic, Refusal, type NewNotice } from "@pickleball/shared";
 
 import type { Deps } from "../../../deps.ts";
 import { sendNotices } from "../../notices/application/notices.ts";
@@ -16,15 +16,17 @@ export async function findOwnChat(deps: Deps, viewerId: string, id: string) {
 }
 
 /** The members are read after the lock is held, so nobody who was removed first is among them. */
-export async function lockChat(tx: Deps, id: string) {
-  const chat = await tx.stores.conversations.lock(id);
-  return chat && { ...chat, memberIds: await tx.stores.conversations.listMemberIds(id) };
+export async function lockChats(tx: Deps, ids: string[]) {
+  const chats = await tx.stores.conversations.lock(ids);
+  const rows = await tx.stores.conversations.listMemberships(ids);
+  const members = new Map(rows.map(({ id, memberIds }) => [id, memberIds]));
+  return chats.map((chat) => ({ ...chat, memberIds: members.get(chat.id) ?? [] }));
 }
 
-export type LockedChat = NonNullable<Awaited<ReturnType<typeof lockChat>>>;
+export type LockedChat = Awaited<ReturnType<typeof lockChats>>[number];
 
 export async function lockOwnChat(tx: Deps, viewerId: string, id: string) {
-  const chat = await lockChat(tx, id);
+  const [chat] = await lockChats(tx, [id]);
   if (!chat?.memberIds.includes(viewerId)) throw noSuchChat();
   return chat;
 }
@@ -45,20 +47,38 @@ export async function findOtherPerson(deps: Deps, viewerId: string, profileId: s
   return person;
 }
 
-/** An owner's group passes to `chosenId`, else to the longest-standing member. An empty chat goes. */
-export async function dropMember(tx: Deps, chat: LockedChat, profileId: string, chosenId?: string) {
+const toHandover = ({ name }: LockedChat, profileId: string): NewNotice => ({
+  profileId,
+  kind: "handover",
+  sessionId: null,
+  title: "You now own a group",
+  body: `The owner of ${name} has left, so it has passed to you.`
+});
+
+/** An owner's group passes to whoever is `chosen` for its id, else to the longest-standing member. An empty chat goes. */
+export async function dropMember(
+  tx: Deps,
+  chats: LockedChat[],
+  profileId: string,
+  chosen: Record<string, string> = {}
+) {
   const { conversations } = tx.stores;
-  const staying = chat.memberIds.filter((id) => id !== profileId);
-  const successorId = staying.find((id) => id === chosenId) ?? staying[0];
-  tellChanged(tx, chat.memberIds);
-  if (!successorId) return conversations.remove(chat.id);
-  await conversations.removeMember(chat.id, profileId);
-  if (chat.pair) await conversations.change(chat.id, { pair: null });
-  if (chat.ownerId !== profileId) return;
-  await conversations.change(chat.id, { ownerId: successorId });
-  const [title, body] = [
-    "You now own a group",
-    `The owner of ${chat.name} has left, so it has passed to you.`
-  ];
-  await sendNotices(tx, [{ profileId: successorId, kind: "handover", sessionId: null, title, body }]);
+  const notices: NewNotice[] = [];
+  const emptyIds = [];
+  for (const chat of chats) {
+    const staying = chat.memberIds.filter((id) => id !== profileId);
+    const successorId = staying.find((id) => id === chosen[chat.id]) ?? staying[0];
+    if (!successorId) emptyIds.push(chat.id);
+    else if (chat.ownerId === profileId) {
+      await conversations.change(chat.id, { ownerId: successorId });
+      notices.push(toHandover(chat, successorId));
+    }
+  }
+  await conversations.removeMember(
+    chats.map(({ id }) => id),
+    profileId
+  );
+  if (emptyIds.length > 0) await conversations.remove(emptyIds);
+  tellChanged(tx, [...new Set(chats.flatMap((chat) => chat.memberIds))]);
+  await sendNotices(tx, notices);
 }

@@ -1,6 +1,6 @@
 import type { PersonalData } from "../../../feature.ts";
 import { listGroups } from "./groups.ts";
-import { dropMember, lockChat } from "./membership.ts";
+import { dropMember, lockChats } from "./membership.ts";
 
 export const chatPersonalData: PersonalData = {
   async listDuties(deps, profileId) {
@@ -29,10 +29,8 @@ export const chatPersonalData: PersonalData = {
 
   // Blocks and reports go with the profile's row. Chats are locked in id order, so two deletions can't deadlock.
   async erase(tx, profileId, chosen) {
-    for (const { id } of await tx.stores.conversations.listJoined(profileId)) {
-      const chat = await lockChat(tx, id);
-      if (chat) await dropMember(tx, chat, profileId, chosen[id]);
-    }
+    const ids = (await tx.stores.conversations.listJoined(profileId)).map(({ id }) => id);
+    await dropMember(tx, await lockChats(tx, ids), profileId, chosen);
     await tx.stores.messages.removeSent(profileId);
   }
 };

@@ -21,10 +21,13 @@ export function createConversationStore(db: Db) {
 
   return {
     /** Whatever changes a conversation holds this lock, which puts its messages and members in one order. */
-    async lock(id: string): Promise<ConversationRow | undefined> {
-      const [row] = await db.select().from(conversations).where(eq(conversations.id, id)).for("update");
-      return row;
-    },
+    lock: (ids: string[]): Promise<ConversationRow[]> =>
+      db
+        .select()
+        .from(conversations)
+        .where(inArray(conversations.id, ids))
+        .orderBy(conversations.id)
+        .for("update"),
     async findJoined(id: string, profileId: string): Promise<ConversationRow | undefined> {
       const [row] = await selectJoined().where(isMembership(id, profileId));
       return row;
@@ -51,23 +54,14 @@ export function createConversationStore(db: Db) {
     async change(id: string, change: Partial<ConversationRow>) {
       await db.update(conversations).set(change).where(eq(conversations.id, id));
     },
-    async remove(id: string) {
-      await db.delete(conversations).where(eq(conversations.id, id));
+    async remove(ids: string[]) {
+      await db.delete(conversations).where(inArray(conversations.id, ids));
     },
     listMemberships: (ids: string[]) =>
       db
         .select({ id: conversations.id, memberIds })
         .from(conversations)
         .where(inArray(conversations.id, ids)),
-    /** Longest-standing first. */
-    async listMemberIds(id: string) {
-      const rows = await db
-        .select({ id: members.profileId })
-        .from(members)
-        .where(eq(members.conversationId, id))
-        .orderBy(members.arrival);
-      return rows.map((row) => row.id);
-    },
     async addMembers(conversationId: string, profileIds: string[], joinedSeq: number) {
       const rows = profileIds.map((profileId) => ({
         conversationId,
@@ -77,8 +71,15 @@ export function createConversationStore(db: Db) {
       }));
       if (rows.length > 0) await db.insert(members).values(rows).onConflictDoNothing();
     },
-    async removeMember(conversationId: string, profileId: string) {
-      await db.delete(members).where(isMembership(conversationId, profileId));
+    /** A direct chat that has lost a member no longer names the pair. */
+    async removeMember(ids: string[], profileId: string) {
+      await db
+        .delete(members)
+        .where(and(inArray(members.conversationId, ids), eq(members.profileId, profileId)));
+      await db
+        .update(conversations)
+        .set({ pair: null })
+        .where(and(inArray(conversations.id, ids), isNotNull(conversations.pair)));
     },
     async markRead(conversationId: string, profileId: string, seq: number) {
       await db

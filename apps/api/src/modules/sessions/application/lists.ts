@@ -2,7 +2,9 @@ import {
   cutPage,
   idSchema,
   instantSchema,
+  MAX_SESSION_PLAYERS,
   Refusal,
+  SUMMARY_NAME_COUNT,
   toSessionSummary,
   wholePage,
   type RecentPlayer,
@@ -31,17 +33,22 @@ export async function listSessions(deps: Deps, viewerId: string, query: z.infer<
   const rows = await deps.stores.sessionLists.list(viewerId, {
     statuses: query.state && STATUSES[query.state],
     after: query.cursor ? readCursor(query.cursor) : undefined,
-    limit: query.limit + 1
+    limit: query.limit + 1,
+    playerLimit: SUMMARY_NAME_COUNT
   });
-  const items = rows.map(({ head, version, players, roundCount }) => ({
+  const items = rows.map(({ head, version, players, ...counts }) => ({
     ...toSessionSummary({ ...head, version, players, rounds: [], asideRounds: [] }),
-    roundCount
+    ...counts
   }));
   return cutPage(items, query.limit, (last) => `${last.createdAt}_${last.id}`);
 }
 
 export async function listRecentPlayers(deps: Deps, viewerId: string) {
-  const rows = await deps.stores.sessionLists.list(viewerId, { hostedOnly: true, limit: RECENT_SESSIONS });
+  const rows = await deps.stores.sessionLists.list(viewerId, {
+    hostedOnly: true,
+    limit: RECENT_SESSIONS,
+    playerLimit: MAX_SESSION_PLAYERS
+  });
   const recent = new Map<string, RecentPlayer>();
   // A team with no roster plays as one guest under its own name.
   const people = rows.flatMap(({ head, players }) =>

@@ -1,4 +1,4 @@
-import type { SessionStatus } from "@pickleball/shared";
+import type { SessionPlayer, SessionStatus } from "@pickleball/shared";
 import { and, desc, eq, inArray, sql } from "drizzle-orm";
 
 import type { Db } from "../../../database/types.ts";
@@ -10,16 +10,25 @@ interface ListFilter {
   /** The session that the page before ended with. */
   after?: { createdAt: string; id: string };
   limit: number;
+  playerLimit: number;
 }
 
 export function createSessionListStore(db: Db) {
   const { sessionId, sessionCreatedAt, isHost } = sessionMembers;
   const { head, version, players, roundCount } = sessions;
   return {
-    /** Newest first, without their rounds. */
-    list: (profileId: string, { statuses, hostedOnly, after, limit }: ListFilter) =>
+    /** Newest first, without their rounds or plans, and with only their first `playerLimit` players. */
+    list: (profileId: string, { statuses, hostedOnly, after, limit, playerLimit }: ListFilter) =>
       db
-        .select({ head, version, players, roundCount })
+        .select({
+          head: sql<typeof sessions.$inferSelect.head>`${head} || '{"plan": null}'`,
+          players: sql<
+            SessionPlayer[]
+          >`jsonb_path_query_array(${players}, ${`$[0 to ${playerLimit - 1}]`}::jsonpath)`,
+          playerCount: sql<number>`jsonb_array_length(${players})`,
+          version,
+          roundCount
+        })
         .from(sessionMembers)
         .innerJoin(sessions, eq(sessions.id, sessionId))
         .where(
