@@ -11,4 +11,4 @@ const server = spawn(process.execPath, ["--watch", "--import", "tsx", "apps/api/
   stdio: ["ignore", "inherit", "inherit"]
 });
 process.on("exit", () => server.kill());
-run("npx expo start --dev-client", { cwd: fromRoot("apps/mobile") });
+run("npx expo start --dev-client", { cwd: fromRoot("apps/mobile"), stdio: "inherit" });

@@ -17,7 +17,8 @@ export function run(command, options) {
   const env = { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
   const { status } = spawnSync(command, {
     shell: true,
-    stdio: "inherit",
+    // Standard output is kept for what was asked for, such as a backup or the name of a tarball.
+    stdio: ["ignore", process.stderr, "inherit"],
     cwd: fromRoot(""),
     env,
     ...options
