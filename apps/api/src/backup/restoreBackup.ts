@@ -4,7 +4,7 @@ import type { MigrationMeta } from "drizzle-orm/migrator";
 import type { Db } from "../database/types.ts";
 import { SetupError } from "../settings.ts";
 import type { Backup } from "./readBackup.ts";
-import { listMigrations, listTables, prepareForCopying, refuseNewerDatabase, selectRows } from "./schema.ts";
+import { listMigrations, listTables, prepareForCopying, refuseNewerDatabase, queryRows } from "./schema.ts";
 
 async function runAll(tx: Db, statements: string[]) {
   for (const statement of statements) await tx.execute(sql.raw(statement));
@@ -17,7 +17,7 @@ const migrate = (tx: Db, migrations: MigrationMeta[]) =>
   );
 
 export async function describeContents(db: Db) {
-  const [found] = await selectRows<{ accounts: string; sessions: string; venues: string }>(
+  const [found] = await queryRows<{ accounts: string; sessions: string; venues: string }>(
     db,
     sql`select (select count(*) from profiles)::text as accounts, (select count(*) from sessions)::text as sessions,
           (select count(*) from venues)::text as venues`
@@ -32,7 +32,7 @@ export async function describeContents(db: Db) {
 
 async function refuseOverwriting(tx: Db, tables: string[]) {
   const probes = tables.map((table) => sql`(select 1 from ${sql.identifier(table)} limit 1)`);
-  if ((await selectRows(tx, sql.join(probes, sql` union all `))).length > 0)
+  if ((await queryRows(tx, sql.join(probes, sql` union all `))).length > 0)
     throw new SetupError(
       `The database already holds data (${await describeContents(tx)}). Add --replace to erase it.`
     );
@@ -40,7 +40,7 @@ async function refuseOverwriting(tx: Db, tables: string[]) {
 
 /** Foreign keys are checked once at the end, so that tables load in any order, and faster. */
 async function loadRows(tx: Db, tables: string[], batches: Backup["batches"]) {
-  const keys = await selectRows<{ remove: string; add: string }>(
+  const keys = await queryRows<{ remove: string; add: string }>(
     tx,
     sql`select format('alter table %s drop constraint %I', conrelid::regclass, conname) as remove,
           format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid)) as add
@@ -65,7 +65,7 @@ async function loadRows(tx: Db, tables: string[], batches: Backup["batches"]) {
 }
 
 async function resumeCounters(tx: Db, tables: string[]) {
-  const counters = await selectRows<{ resume: string }>(
+  const counters = await queryRows<{ resume: string }>(
     tx,
     sql`select format('select setval(%L, max(%I)) from %s', counter, attname, attrelid::regclass) as resume
         from (

@@ -7,7 +7,7 @@ import { MIGRATIONS } from "../database/options.ts";
 import type { Db } from "../database/types.ts";
 import { SetupError } from "../settings.ts";
 
-export const selectRows = async <Row>(db: Db, query: SQL) =>
+export const queryRows = async <Row>(db: Db, query: SQL) =>
   ((await db.execute(query)) as { rows: Row[] }).rows;
 
 export const listMigrations = () => readMigrationFiles(MIGRATIONS);
@@ -23,7 +23,7 @@ export function listTables(migrationCount: number) {
 }
 
 export async function refuseNewerDatabase(db: Db) {
-  const applied = await selectRows(db, sql`select id from drizzle.__drizzle_migrations`);
+  const applied = await queryRows(db, sql`select id from drizzle.__drizzle_migrations`);
   if (applied.length > listMigrations().length)
     throw new SetupError(
       "A newer version has upgraded this database. Use that version, or an empty database."

@@ -6,7 +6,7 @@ import manifest from "../../../../package.json" with { type: "json" };
 import type { Db } from "../database/types.ts";
 import type { Say } from "../operator/job.ts";
 import { FORMAT, type BackupEntry, type BackupHeader } from "./format.ts";
-import { listMigrations, listTables, prepareForCopying, refuseNewerDatabase, selectRows } from "./schema.ts";
+import { listMigrations, listTables, prepareForCopying, refuseNewerDatabase, queryRows } from "./schema.ts";
 
 const BATCH_CHARACTERS = 500_000;
 const MOST_ROWS = 2000;
@@ -14,7 +14,7 @@ const MOST_ROWS = 2000;
 async function* readBatches(db: Db, cursor: string) {
   // Rows run from a few bytes to a photo, so each batch is sized by the one before.
   for (let count = 8; ;) {
-    const batch = await selectRows<{ text: string }>(
+    const batch = await queryRows<{ text: string }>(
       db,
       sql`fetch ${sql.raw(String(count))} from ${sql.identifier(cursor)}`
     );

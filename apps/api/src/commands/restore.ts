@@ -4,7 +4,7 @@ import { sql } from "drizzle-orm";
 
 import { readBackup } from "../backup/readBackup.ts";
 import { describeContents, restoreBackup } from "../backup/restoreBackup.ts";
-import { selectRows } from "../backup/schema.ts";
+import { queryRows } from "../backup/schema.ts";
 import type { Db } from "../database/types.ts";
 import { openCheckedDatabase } from "../openCheckedDatabase.ts";
 import { SetupError } from "../settings.ts";
@@ -24,7 +24,7 @@ async function refuseWhileServed(db: Db) {
   const others = sql`
     select pid from pg_stat_activity where datname = current_database() and usename = current_user
       and backend_type = 'client backend' and pid <> pg_backend_pid()`;
-  for (let tries = 0; (await selectRows(db, others)).length > 0; tries++) {
+  for (let tries = 0; (await queryRows(db, others)).length > 0; tries++) {
     if (tries === 20) throw new SetupError("Another process is using the database. Stop every server first.");
     await setTimeout(100);
   }

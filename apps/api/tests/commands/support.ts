@@ -2,6 +2,7 @@ import { execFile } from "node:child_process";
 import { rmSync } from "node:fs";
 
 import { shippedPath } from "../../src/paths.ts";
+import { createPostgresDatabase, POSTGRES_URL } from "../support/testDatabase.ts";
 import { makeScratchFolder } from "../support/testServer.ts";
 
 /** The command line in a process of its own. Resolves to `{ code, stdout, stderr, bytes }`. */
@@ -24,4 +25,12 @@ export function useScratchFolder() {
   const folder = makeScratchFolder();
   process.once("exit", () => rmSync(folder, { recursive: true, force: true }));
   return folder;
+}
+
+/** The settings for an empty database: on PostgreSQL when the tests have one, else embedded. */
+export async function useStorage() {
+  const DATA_DIR = useScratchFolder();
+  if (!POSTGRES_URL) return { environment: { DATA_DIR }, drop: async () => {} };
+  const { url, drop } = await createPostgresDatabase();
+  return { environment: { DATA_DIR, DATABASE_URL: url }, drop };
 }
