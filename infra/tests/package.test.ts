@@ -48,7 +48,12 @@ async function serve(t, cwd) {
 }
 
 async function playSession(host) {
-  let session = await startSession(host, { players: guests(8), courts: 2, autoAdvance: false });
+  let session = await startSession(host, {
+    format: "americano",
+    players: guests(8),
+    courts: 2,
+    autoAdvance: false
+  });
   for (const afterRound of [1, 2, 3]) {
     for (const game of currentGames(session)) await ok(score(host, game, 11, 7));
     if (afterRound < 3) session = await ok(host.post(`/sessions/${session.id}/advance`, { afterRound }));

@@ -15,6 +15,8 @@ import { createLocalBus } from "./realtime/bus.ts";
 import { connectRedis, createRedisBus } from "./realtime/redisBus.ts";
 import type { Settings } from "./settings.ts";
 
+// Enough for a photo on a weak signal. Without it, a stalled upload is held for ever.
+const MOST_UPLOAD_MS = 180_000;
 const MAX_BODY_BYTES = 256 * 1024;
 
 export type Replacements = Partial<Pick<Deps, "now" | "sendMail" | "features"> & { database: Database }>;
@@ -28,6 +30,7 @@ export async function startServer(settings: Settings, { database: given, ...serv
     ...transit,
     logger: { level: settings.LOG_LEVEL, base: null },
     logController: new LogController({ disableRequestLogging: true }),
+    requestTimeout: MOST_UPLOAD_MS,
     bodyLimit: MAX_BODY_BYTES
   });
   const deps = createDeps(database.db, bus, {

@@ -23,6 +23,14 @@ const describeCommands = () =>
     "The exit code is 0 when done, 1 when it failed, and 2 for a wrong command line."
   ].join("\n");
 
+const describeCommand = (name: string) =>
+  `Usage: ${manifest.name} ${usageOf(name)}\n${commands[name]?.summary}.`;
+
+function refuseWord(name: string, word?: string) {
+  const hint = name === "serve" ? "\nSettings come from the environment, as in PORT=8080." : "";
+  return new UsageError(`${name} does not take "${word}".\n${describeCommand(name)}${hint}`);
+}
+
 /** The command to run, or the text that answers --help or --version. */
 export function readCommandLine(words: string[]) {
   const { positionals, tokens } = parseArgs({ args: words, strict: false, tokens: true });
@@ -35,19 +43,17 @@ export function readCommandLine(words: string[]) {
   if (name === "help" || (wantsHelp && positionals.length === 0)) return { answer: describeCommands() };
 
   const command = Object.hasOwn(commands, name) ? commands[name] : undefined;
+  if (!command && tokens[0]?.kind === "option") throw refuseWord("serve", flags[0]);
   if (!command) throw new UsageError(`There is no command "${name}".\n\n${describeCommands()}`);
-  const usage = `Usage: ${manifest.name} ${usageOf(name)}\n${command.summary}.`;
-  if (wantsHelp) return { answer: usage };
+  if (wantsHelp) return { answer: describeCommand(name) };
 
   const parts = command.usage?.split(" ") ?? [];
   const slots = parts.filter((part) => !part.startsWith("[--"));
   const [strayFlag, missing] = [flags.find((flag) => !parts.includes(`[${flag}]`)), slots[args.length]];
   const stray = strayFlag ?? args[slots.length];
-  if (stray !== undefined) {
-    const hint = name === "serve" ? "\nSettings come from the environment, as in PORT=8080." : "";
-    throw new UsageError(`${name} does not take "${stray}".\n${usage}${hint}`);
-  }
-  if (missing && !missing.startsWith("[")) throw new UsageError(`${missing} is missing.\n${usage}`);
+  if (stray !== undefined) throw refuseWord(name, stray);
+  if (missing && !missing.startsWith("["))
+    throw new UsageError(`${missing} is missing.\n${describeCommand(name)}`);
   return { command, args, flags };
 }
 

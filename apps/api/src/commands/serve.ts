@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
+import { createTransport } from "nodemailer";
 
 import { openHatch } from "../operator/hatch.ts";
 import { startServer } from "../server.ts";
@@ -23,8 +24,17 @@ export function stopOnSignal(close: () => Promise<unknown>, mostSeconds = MOST_C
 export const announceReady = (url: string) =>
   console.log(`Pickleball Organizer is ready at ${url.replace("127.0.0.1", "localhost")}`);
 
+/** Only a warning: those who are signed in can play without mail. */
+function tryMailServer(url: string) {
+  createTransport(url)
+    .verify()
+    .catch((error: Error) =>
+      console.error(`Sign-in codes can't be sent until the mail server at SMTP_URL works: ${error.message}`)
+    );
+}
+
 export async function run({ settings }: Invocation) {
-  const { DATABASE_URL, DATA_DIR, DRAIN_SECONDS } = settings;
+  const { DATABASE_URL, DATA_DIR, DRAIN_SECONDS, SMTP_URL } = settings;
   const server = await startServer(settings);
   const closeHatch = DATABASE_URL ? undefined : await openHatch(server);
   stopOnSignal(async () => {
@@ -34,6 +44,7 @@ export async function run({ settings }: Invocation) {
     await server.close();
   }, DRAIN_SECONDS + MOST_CLOSING_SECONDS);
 
+  if (SMTP_URL) tryMailServer(SMTP_URL);
   if (!DATABASE_URL) console.log(`Data is kept in ${DATA_DIR}`);
   announceReady(server.url);
 }

@@ -58,5 +58,8 @@ test("a server takes jobs only for the embedded database, and only with the key 
   assert.equal(statSync(keyFile).mode & 0o777, 0o600);
   const { port } = JSON.parse(readFileSync(keyFile, "utf8"));
   for (const token of [undefined, host.token])
-    assert.equal((await createClient(`http://127.0.0.1:${port}`, token).post("/", { name: "backUp" })).status, 404);
+    assert.equal(
+      (await createClient(`http://127.0.0.1:${port}`, token).post("/", { name: "backUp" })).status,
+      404
+    );
 });
