@@ -26,16 +26,17 @@ const m = async () =>
 let a, b, profile;
 const R = Math.round;
 // unthrottled, in CPU time
+let first="";async function trace(){const ev=JSON.parse(await browser.stopTracing()).traceEvents.sort((a,b)=>a.ts-b.ts);const D=ev.filter(e=>e.name==="EventDispatch");const s=D.find(e=>/pointerdown|keydown/.test(e.args.data.type)),c=D.find(e=>/^(click|keyup)/.test(e.args.data.type));if(!s||!c)return first="?";const M=ev.filter(e=>e.tid===s.tid&&e.pid===s.pid);const p=M.find(e=>/^(Commit|PrePaint)$/.test(e.name)&&e.ts>c.ts+c.dur)??c;const T=M.filter(e=>e.name==="RunTask"&&e.ts+e.dur>=s.ts&&e.ts<=p.ts);first="FIRST "+Math.round(T.reduce((x,e)=>x+(e.tdur??0),0)/1000)+" click "+Math.round(c.tdur/1000)}
 const fake = {
   page: phone.page,
   context: {
     newCDPSession: async () => ({
       send: async (_, { rate }) => {
-        if (rate > 1) {
+        if (rate > 1) { await browser.startTracing(phone.page,{categories:["devtools.timeline","disabled-by-default-devtools.timeline"]});
           if (prof) await cdp.send("Profiler.start");
           a = await m();
         } else {
-          b = await m();
+          b = await m(); await trace();
           if (prof) profile = (await cdp.send("Profiler.stop")).profile;
         }
       }
@@ -72,7 +73,7 @@ try {
   const out = {};
   for (let i = 0; i < 2; i++)
     await playTaps(phone, watch, club, (l, s) => {
-      (out[l] ??= []).push(`${s.answerMs}/${R(s.doneMs)} ${cpu()}`.padEnd(32));
+      (out[l] ??= []).push(`${first} ${cpu()}`.padEnd(44));
       if (prof?.test(l))
         writeFileSync(`/tmp/scratch/web/${l.replace(/\W/g, "")}.prof`, JSON.stringify(profile));
     });

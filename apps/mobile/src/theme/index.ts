@@ -1,4 +1,6 @@
-import { useColorScheme } from "react-native";
+import { StyleSheet } from "react-native";
+
+import { useColorScheme } from "./colorScheme";
 
 const dark = {
   background: "#0f172a",
@@ -36,6 +38,16 @@ const light: Palette = {
 };
 
 export const usePalette = () => (useColorScheme() === "dark" ? dark : light);
+
+/** A hook for the styles of a part that is drawn many times. A browser gets them as classes, worked out once. */
+export function themeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (palette: Palette) => Styles
+) {
+  const [inDark, inLight] = [StyleSheet.create(build(dark)), StyleSheet.create(build(light))];
+  return function useStyles() {
+    return usePalette() === dark ? inDark : inLight;
+  };
+}
 
 export type Tone = "text" | "muted" | "accentText" | "onAccent" | "danger" | "next" | "done" | "background";
 

@@ -1,10 +1,12 @@
 import { formatLabel, type SessionSummary } from "@pickleball/shared";
 
+import { formatTime } from "@/components/ui/formatTime";
+
 export const titleOf = ({ theme, format }: Pick<SessionSummary, "theme" | "format">) =>
   theme ?? formatLabel(format);
 
 export const dayOf = ({ startedAt, createdAt }: Pick<SessionSummary, "startedAt" | "createdAt">) =>
-  new Date(startedAt ?? createdAt).toLocaleDateString(undefined, { dateStyle: "medium" });
+  formatTime(startedAt ?? createdAt, { dateStyle: "medium" });
 
 const ROOM_FOR_NAMES = 32;
 

@@ -1,6 +1,7 @@
 import { currentRound, findAssignment, isRoundComplete } from "@pickleball/shared";
 
 import { Button, Chip, Row, Section, Text } from "@/components/ui";
+import { Gradual } from "@/components/ui/Gradual";
 
 import { CourtCard } from "./CourtCard";
 import { useLive } from "./LiveContext";
@@ -17,9 +18,11 @@ function Sidelined({ title, ids }: { title: string; ids: string[] }) {
     <Section title={title}>
       {isHost ? (
         <Row wrap>
-          {ids.map((id) => (
-            <Chip key={id} label={nameOf(id)} onPress={() => open(<PlayerSheet playerId={id} />)} />
-          ))}
+          <Gradual>
+            {ids.map((id) => (
+              <Chip key={id} label={nameOf(id)} onPress={() => open(<PlayerSheet playerId={id} />)} />
+            ))}
+          </Gradual>
         </Row>
       ) : (
         <Text>{ids.map(nameOf).join(", ")}</Text>

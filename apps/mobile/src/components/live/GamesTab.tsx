@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { Button, Section, Text } from "@/components/ui";
+import { Gradual } from "@/components/ui/Gradual";
 
 import { CourtCard } from "./CourtCard";
 import { useLive } from "./LiveContext";
@@ -15,18 +16,20 @@ export function GamesTab() {
   return (
     <>
       {isHost && <Text tone="muted">Tap a game to correct its score.</Text>}
-      {shown.map((round) => (
-        <Section key={round.id} title={`Round ${round.number}`}>
-          {round.games.map((game) => (
-            <CourtCard key={game.id} game={game} compact />
-          ))}
-          {round.bench.length > 0 && (
-            <Text variant="small" tone="muted">
-              Sat out: {round.bench.map(nameOf).join(", ")}
-            </Text>
-          )}
-        </Section>
-      ))}
+      <Gradual first={Math.ceil(4 / session.courts)}>
+        {shown.map((round) => (
+          <Section key={round.id} title={`Round ${round.number}`}>
+            {round.games.map((game) => (
+              <CourtCard key={game.id} game={game} compact />
+            ))}
+            {round.bench.length > 0 && (
+              <Text variant="small" tone="muted">
+                Sat out: {round.bench.map(nameOf).join(", ")}
+              </Text>
+            )}
+          </Section>
+        ))}
+      </Gradual>
       {shown.length < session.rounds.length && (
         <Button label="Show earlier rounds" onPress={() => setPages(pages + 1)} />
       )}

@@ -1,6 +1,6 @@
 import { formatLabel, TOURNAMENT_KINDS, type Session } from "@pickleball/shared";
 import { router } from "expo-router";
-import { useState } from "react";
+import { memo, useDeferredValue, useState } from "react";
 
 import { describeRound, titleOf } from "@/components/home/sessionWords";
 import { playAgainPath } from "@/components/setup/playAgainPath";
@@ -13,7 +13,7 @@ import { DraftRoster } from "./DraftRoster";
 import { GamesTab } from "./GamesTab";
 import { HostAlerts } from "./HostAlerts";
 import { HostMenu } from "./HostMenu";
-import { useLive } from "./LiveContext";
+import { LiveContext, useLive } from "./LiveContext";
 import { findMainAction, MainAction } from "./MainAction";
 import { PlayersTab } from "./PlayersTab";
 import { SessionStandings } from "./SessionStandings";
@@ -34,8 +34,34 @@ function describeProgress({ status, rounds, roundLimit }: Session) {
   return { draft: "Not started", finished: "Finished", cancelled: "Cancelled" }[status];
 }
 
+/** It follows the session a moment behind the title and the main action, so that a tap needn't wait for it. */
+const SessionBody = memo(function SessionBody({ tab }: { tab?: Tab }) {
+  const { session, isHost } = useLive();
+  const { fitsTwoColumns } = useRoom();
+  const Body = tab && VIEWS[tab];
+  return (
+    <>
+      {session.status === "draft" && <DraftRoster />}
+      {session.status === "cancelled" && <Note text="This session was cancelled. Its games count nowhere." />}
+      {Body && isHost && <HostAlerts />}
+      {Body && (
+        <Columns>
+          <Body />
+          {(fitsTwoColumns || (tab === "Courts" && session.format === "single_court")) && (
+            <SessionStandings />
+          )}
+        </Columns>
+      )}
+      {isHost && session.endedAt && (
+        <Button icon="rotate-cw" label="Play again" onPress={() => router.push(playAgainPath(session))} />
+      )}
+    </>
+  );
+});
+
 export function SessionTabs() {
   const live = useLive();
+  const deferred = useDeferredValue(live);
   const { session, isHost, open } = live;
   const { now, minutesLeft } = useSessionClock(session);
   const [wanted, setWanted] = useState<Tab>("Courts");
@@ -43,7 +69,6 @@ export function SessionTabs() {
   const { fitsTwoColumns } = useRoom();
   const tabs = TABS[session.status].filter((it) => it !== "Standings" || !fitsTwoColumns);
   const tab = tabs.includes(wanted) ? wanted : tabs[0];
-  const Body = tab && VIEWS[tab];
   const action = findMainAction(live, now);
   const subtitle = [
     session.theme &&
@@ -78,20 +103,9 @@ export function SessionTabs() {
       }
       footer={action && <MainAction {...action} />}
     >
-      {session.status === "draft" && <DraftRoster />}
-      {session.status === "cancelled" && <Note text="This session was cancelled. Its games count nowhere." />}
-      {Body && isHost && <HostAlerts />}
-      {Body && (
-        <Columns>
-          <Body />
-          {(fitsTwoColumns || (tab === "Courts" && session.format === "single_court")) && (
-            <SessionStandings />
-          )}
-        </Columns>
-      )}
-      {isHost && session.endedAt && (
-        <Button icon="rotate-cw" label="Play again" onPress={() => router.push(playAgainPath(session))} />
-      )}
+      <LiveContext value={deferred}>
+        <SessionBody tab={tab} />
+      </LiveContext>
     </Screen>
   );
 }

@@ -8,6 +8,7 @@ import { playAgainPath } from "@/components/setup/playAgainPath";
 import { SessionGate } from "@/components/setup/SessionGate";
 import { StandingsTable } from "@/components/standings/StandingsTable";
 import { Button, Columns, Empty, IconButton, Note, Row, Screen, toastFailure } from "@/components/ui";
+import { Gradual } from "@/components/ui/Gradual";
 import { shareImage } from "@/platform/shareImage";
 import { corner } from "@/theme";
 
@@ -78,9 +79,11 @@ function Results({ session, ownId }: { session: Session; ownId?: string }) {
         </>
         <>
           {session.rounds.length === 0 && <Empty icon="file-text" title="No games were played" />}
-          {session.rounds.map((round) => (
-            <RoundResults key={round.id} round={round} nameOf={nameOf} />
-          ))}
+          <Gradual first={1}>
+            {session.rounds.map((round) => (
+              <RoundResults key={round.id} round={round} nameOf={nameOf} />
+            ))}
+          </Gradual>
         </>
       </Columns>
       {isSharing && <ResultsPoster session={session} onReady={share} />}

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import { Row, TapArea, Text } from "@/components/ui";
+import { Gradual } from "@/components/ui/Gradual";
 import { corner, target, usePalette } from "@/theme";
 
 export interface Figure<Item> {
@@ -53,37 +54,39 @@ export function FigureTable<Item extends { id: string; name: string; rank?: numb
           </Text>
         ))}
       </Row>
-      {items.map((item) => (
-        <TapArea
-          key={item.id}
-          label={describe(item)}
-          onPress={onPress && (() => onPress(item))}
-          style={[
-            line,
-            { minHeight: target.other, paddingVertical: 4, borderTopWidth: 1, borderColor: palette.border },
-            item.id === ownId && { backgroundColor: palette.accentWash }
-          ]}
-        >
-          {isRanked && (
-            <Text variant="strong" tone="muted" style={{ minWidth: 24, flexShrink: 0 }} {...fitted}>
-              {item.rank}
+      <Gradual>
+        {items.map((item) => (
+          <TapArea
+            key={item.id}
+            label={describe(item)}
+            onPress={onPress && (() => onPress(item))}
+            style={[
+              line,
+              { minHeight: target.other, paddingVertical: 4, borderTopWidth: 1, borderColor: palette.border },
+              item.id === ownId && { backgroundColor: palette.accentWash }
+            ]}
+          >
+            {isRanked && (
+              <Text variant="strong" tone="muted" style={{ minWidth: 24, flexShrink: 0 }} {...fitted}>
+                {item.rank}
+              </Text>
+            )}
+            <Text variant="strong" grow maxFontSizeMultiplier={1.4} style={{ minWidth: 0 }}>
+              {item.name}
             </Text>
-          )}
-          <Text variant="strong" grow maxFontSizeMultiplier={1.4} style={{ minWidth: 0 }}>
-            {item.name}
-          </Text>
-          {figures.map(({ heading, width, strong, read }) => (
-            <Text
-              key={heading}
-              variant={strong ? "strong" : "body"}
-              style={{ minWidth: width, flexShrink: 0, textAlign: "right" }}
-              {...fitted}
-            >
-              {read(item)}
-            </Text>
-          ))}
-        </TapArea>
-      ))}
+            {figures.map(({ heading, width, strong, read }) => (
+              <Text
+                key={heading}
+                variant={strong ? "strong" : "body"}
+                style={{ minWidth: width, flexShrink: 0, textAlign: "right" }}
+                {...fitted}
+              >
+                {read(item)}
+              </Text>
+            ))}
+          </TapArea>
+        ))}
+      </Gradual>
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { ActivityIndicator } from "react-native";
 
-import { corner, target, usePalette, type Tone } from "@/theme";
+import { corner, target, themeStyles, usePalette, type Tone } from "@/theme";
 import { useRoom } from "@/theme/useRoom";
 
 import { Icon, type IconName } from "./Icon";
@@ -8,6 +8,22 @@ import { Text } from "./Text";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 const TONES = { primary: "onAccent", secondary: "text", quiet: "accentText", danger: "danger" } as const;
+
+const useStyles = themeStyles((palette) => ({
+  button: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderRadius: corner.medium
+  },
+  iconButton: { alignItems: "center", justifyContent: "center", borderRadius: corner.medium },
+  primary: { minHeight: target.primary, borderRadius: corner.large, backgroundColor: palette.accent },
+  outlined: { borderWidth: 1, borderColor: palette.border, backgroundColor: palette.card },
+  grow: { flex: 1, alignSelf: "stretch" }
+}));
 
 interface ButtonProps extends TouchableProps {
   label: string;
@@ -30,6 +46,7 @@ export function Button({
   ...rest
 }: ButtonProps) {
   const palette = usePalette();
+  const styles = useStyles();
   const isPrimary = kind === "primary";
   const tone = TONES[kind];
   const isNarrow = useRoom().isCramped && grow;
@@ -38,20 +55,9 @@ export function Button({
       disabled={disabled || busy}
       aria-busy={busy}
       style={[
-        {
-          minHeight: isPrimary ? target.primary : target.other,
-          flexDirection: "row",
-          alignItems: "center",
-          justifyContent: "center",
-          gap: 8,
-          paddingHorizontal: 12,
-          paddingVertical: 8,
-          borderRadius: isPrimary ? corner.large : corner.medium
-        },
-        isPrimary && { backgroundColor: palette.accent },
-        !isPrimary &&
-          kind !== "quiet" && { backgroundColor: palette.card, borderWidth: 1, borderColor: palette.border },
-        grow && { flex: 1, alignSelf: "stretch" },
+        styles.button,
+        isPrimary ? styles.primary : kind !== "quiet" && styles.outlined,
+        grow && styles.grow,
         style
       ]}
       {...rest}
@@ -82,17 +88,9 @@ interface IconButtonProps extends TouchableProps {
 }
 
 export function IconButton({ icon, label, tone, outlined, style, ...rest }: IconButtonProps) {
-  const palette = usePalette();
+  const styles = useStyles();
   return (
-    <Touchable
-      aria-label={label}
-      style={[
-        { alignItems: "center", justifyContent: "center", borderRadius: corner.medium },
-        outlined && { borderWidth: 1, borderColor: palette.border, backgroundColor: palette.card },
-        style
-      ]}
-      {...rest}
-    >
+    <Touchable aria-label={label} style={[styles.iconButton, outlined && styles.outlined, style]} {...rest}>
       <Icon name={icon} tone={tone} size={22} />
     </Touchable>
   );

@@ -1,6 +1,6 @@
 import { View, type ViewProps } from "react-native";
 
-import { corner, usePalette } from "@/theme";
+import { corner, themeStyles } from "@/theme";
 
 import { Touchable } from "./Touchable";
 
@@ -10,16 +10,21 @@ interface Props extends ViewProps {
   onPress?: () => void;
 }
 
-export function Card({ highlighted, onPress, style, ...rest }: Props) {
-  const palette = usePalette();
-  const look = {
+const useStyles = themeStyles((palette) => ({
+  card: {
     gap: 8,
     padding: 16,
     borderRadius: corner.large,
     borderWidth: 1,
-    borderColor: highlighted ? palette.accentText : palette.border,
-    backgroundColor: highlighted ? palette.accentWash : palette.card
-  };
+    borderColor: palette.border,
+    backgroundColor: palette.card
+  },
+  highlighted: { borderColor: palette.accentText, backgroundColor: palette.accentWash }
+}));
+
+export function Card({ highlighted, onPress, style, ...rest }: Props) {
+  const styles = useStyles();
+  const look = [styles.card, highlighted && styles.highlighted];
   return onPress ? (
     <Touchable onPress={onPress} style={[look, style]} {...rest} />
   ) : (

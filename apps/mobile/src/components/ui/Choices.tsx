@@ -1,4 +1,4 @@
-import { corner, usePalette } from "@/theme";
+import { corner, themeStyles } from "@/theme";
 
 import { Card } from "./Card";
 import { Icon, type IconName } from "./Icon";
@@ -59,29 +59,31 @@ interface ChipProps extends TouchableProps {
   chosen?: boolean;
 }
 
+const useStyles = themeStyles((palette) => ({
+  chip: {
+    flexDirection: "row",
+    alignItems: "center",
+    justifyContent: "center",
+    gap: 4,
+    maxWidth: "100%",
+    paddingHorizontal: 12,
+    paddingVertical: 4,
+    borderWidth: 1,
+    borderRadius: corner.medium,
+    borderColor: palette.border,
+    backgroundColor: palette.card
+  },
+  chosen: { borderColor: palette.accentText, backgroundColor: palette.accentWash }
+}));
+
 export function Chip({ label, icon, chosen, style, ...rest }: ChipProps) {
-  const palette = usePalette();
+  const styles = useStyles();
   const tone = chosen ? "accentText" : "text";
   return (
     <Touchable
       role={chosen === undefined ? "button" : "checkbox"}
       aria-checked={chosen}
-      style={[
-        {
-          flexDirection: "row",
-          alignItems: "center",
-          justifyContent: "center",
-          gap: 4,
-          maxWidth: "100%",
-          paddingHorizontal: 12,
-          paddingVertical: 4,
-          borderWidth: 1,
-          borderRadius: corner.medium,
-          borderColor: chosen ? palette.accentText : palette.border,
-          backgroundColor: chosen ? palette.accentWash : palette.card
-        },
-        style
-      ]}
+      style={[styles.chip, chosen && styles.chosen, style]}
       {...rest}
     >
       {icon && <Icon name={icon} tone={tone} size={16} />}

@@ -1,4 +1,15 @@
-import { Children, startTransition, useEffect, useState, type ReactNode } from "react";
+import {
+  Children,
+  startTransition,
+  use,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type ReactNode
+} from "react";
+
+import { FixedTextSize } from "./Text";
 
 const ROWS_AT_ONCE = 10;
 
@@ -9,13 +20,21 @@ const ROWS_AT_ONCE = 10;
 export function useGradual(children: ReactNode, first = ROWS_AT_ONCE) {
   const rows = Children.toArray(children);
   const [count, setCount] = useState(first);
-  const hasMore = count < rows.length;
+  // A picture is taken at once. A list that was whole stays so, or a new row would unmount the last.
+  const isWhole = useRef(use(FixedTextSize));
+  const hasMore = !isWhole.current && count < rows.length;
+  const hasRows = rows.length > 0;
   useEffect(() => {
     if (hasMore) startTransition(() => setCount(count + first * 2));
-  }, [hasMore, count, first]);
-  return rows.slice(0, count);
+    else isWhole.current ||= hasRows;
+  }, [hasMore, hasRows, count, first]);
+  return hasMore ? rows.slice(0, count) : rows;
 }
 
 /** `first` is how many of its children fill a phone's screen. */
 export const Gradual = ({ first, children }: { first?: number; children: ReactNode }) =>
   useGradual(children, first);
+
+/** Mounts its children just after what is around them, in slices that a tap can interrupt. */
+export const AfterFrame = ({ children }: { children: ReactNode }) =>
+  useDeferredValue(true, false) && children;

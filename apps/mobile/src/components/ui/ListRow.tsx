@@ -5,6 +5,7 @@ import { target, usePalette, type Tone } from "@/theme";
 import { useRoom } from "@/theme/useRoom";
 
 import { Card } from "./Card";
+import { useGradual } from "./Gradual";
 import { Icon, type IconName } from "./Icon";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
@@ -54,9 +55,9 @@ export function Divider() {
   return <View style={{ height: 1, backgroundColor: usePalette().border }} />;
 }
 
-/** A short list of rows in one card. A long one takes a PagedList. */
+/** Rows in one card. A list with no end takes a PagedList. */
 export function RowGroup({ children }: { children: ReactNode }) {
-  const rows = Children.toArray(children);
+  const rows = useGradual(children);
   if (rows.length === 0) return null;
   return (
     <Card style={{ gap: 0, paddingVertical: 0 }}>

@@ -17,6 +17,7 @@ import {
 import { useRoom } from "@/theme/useRoom";
 
 import { IconButton } from "./Button";
+import { AfterFrame } from "./Gradual";
 import { Column, Row } from "./Layout";
 import { ConfirmSheet } from "./Sheet";
 import { Text } from "./Text";
@@ -122,10 +123,12 @@ export function Screen(props: ScreenProps) {
                 { gap: 16, padding: PAGE_PADDING, paddingTop: props.pinned ? 16 : 4 }
               ]}
             >
-              {props.children}
+              <AfterFrame>{props.children}</AfterFrame>
             </ScrollView>
           ) : (
-            <View style={[page, { flex: 1 }]}>{props.children}</View>
+            <View style={[page, { flex: 1 }]}>
+              <AfterFrame>{props.children}</AfterFrame>
+            </View>
           )}
           {props.footer ? (
             <View

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 
+import { Gradual } from "./Gradual";
 import { Column, Row } from "./Layout";
 import { Text } from "./Text";
 
@@ -20,7 +21,7 @@ export function Section({
         </Text>
         {action}
       </Row>
-      {children}
+      <Gradual first={4}>{children}</Gradual>
     </Column>
   );
 }

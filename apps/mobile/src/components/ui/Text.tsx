@@ -1,7 +1,7 @@
 import { createContext, use } from "react";
-import { Text as NativeText, type TextProps } from "react-native";
+import { StyleSheet, Text as NativeText, type TextProps } from "react-native";
 
-import { MOST_FONT_SCALE, textStyles, usePalette, type Tone } from "@/theme";
+import { MOST_FONT_SCALE, textStyles, themeStyles, type Tone } from "@/theme";
 import { scaleText } from "@/theme/fontScale";
 
 interface Props extends TextProps {
@@ -19,11 +19,21 @@ const MOST_GROWTH: Partial<Record<keyof typeof textStyles, number>> = {
   heading: 1.75
 };
 
+const variants = StyleSheet.create(textStyles);
+const styles = StyleSheet.create({
+  text: { fontVariant: ["tabular-nums"], flexShrink: 1 },
+  center: { textAlign: "center" },
+  grow: { flex: 1 }
+});
+const useTones = themeStyles((palette) =>
+  Object.fromEntries(Object.entries(palette).map(([tone, color]) => [tone, { color }]))
+);
+
 /** True inside a picture, which should look the same whoever makes it. */
 export const FixedTextSize = createContext(false);
 
 export function Text({ variant = "body", tone = "text", center, grow, style, ...rest }: Props) {
-  const palette = usePalette();
+  const tones = useTones();
   const isFixed = use(FixedTextSize) || rest.allowFontScaling === false;
   const most = isFixed ? 1 : (rest.maxFontSizeMultiplier ?? MOST_GROWTH[variant] ?? MOST_FONT_SCALE);
   return (
@@ -31,13 +41,7 @@ export function Text({ variant = "body", tone = "text", center, grow, style, ...
       {...rest}
       maxFontSizeMultiplier={most}
       style={scaleText(
-        [
-          textStyles[variant],
-          { color: palette[tone], fontVariant: ["tabular-nums"], flexShrink: 1 },
-          center && { textAlign: "center" },
-          grow && { flex: 1 },
-          style
-        ],
+        [variants[variant], styles.text, tones[tone], center && styles.center, grow && styles.grow, style],
         most
       )}
     />

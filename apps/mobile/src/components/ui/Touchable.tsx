@@ -1,4 +1,4 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from "react-native";
 
 import { target } from "@/theme";
 
@@ -6,17 +6,20 @@ export interface TouchableProps extends Omit<PressableProps, "style"> {
   style?: StyleProp<ViewStyle>;
 }
 
+const styles = StyleSheet.create({
+  room: { minHeight: target.other, minWidth: target.other },
+  disabled: { opacity: 0.45 },
+  pressed: { opacity: 0.65 }
+});
+
 /** The base of all that can be tapped: a role, room for a thumb, and a sign that it was pressed. */
 export function Touchable({ style, role = "button", ...rest }: TouchableProps) {
   return (
     <Pressable
       role={role}
       style={({ pressed }) => [
-        {
-          minHeight: target.other,
-          minWidth: target.other,
-          opacity: rest.disabled ? 0.45 : pressed ? 0.65 : 1
-        },
+        styles.room,
+        rest.disabled ? styles.disabled : pressed && styles.pressed,
         style
       ]}
       {...rest}
