@@ -1,17 +1,16 @@
 import type { View } from "react-native";
 
 import { downloadFile } from "./downloadFile";
+import { findHighestDensity } from "./pictureSize";
 
 const SHARPEST = 3;
-/** Safari draws nothing on a larger canvas. */
-const MOST_PIXELS = 16_000_000;
 
 async function photograph(element: HTMLElement) {
   // Loaded on demand, since it is large. The service worker keeps a copy.
   const { default: html2canvas } = await import("html2canvas");
   // A canvas has no tabular figures, so text that was laid out with them would be drawn with gaps.
   for (const part of element.querySelectorAll("div")) part.style.fontVariant = "normal";
-  const scale = Math.min(SHARPEST, Math.sqrt(MOST_PIXELS / (element.offsetWidth * element.offsetHeight)));
+  const scale = Math.min(SHARPEST, findHighestDensity(element.offsetWidth, element.offsetHeight));
   const canvas = await html2canvas(element, { scale, logging: false });
   const image = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve));
   if (!image) throw new Error("This browser could not make the picture.");

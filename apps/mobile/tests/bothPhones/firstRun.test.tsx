@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { act, screen } from "expo-router/testing-library";
-import { AccessibilityInfo, Modal, Platform } from "react-native";
+import { AccessibilityInfo, BackHandler, Modal, Platform } from "react-native";
 
 import { ANN, fill, openApp, refuse, see, tap } from "../support/openApp";
 
@@ -52,4 +52,14 @@ test("a question over a sheet closes with it, and iOS shows both in one Modal", 
   expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.select({ ios: 1, android: 2 }));
   await tap("Discard");
   expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
+});
+
+test("the system's Back goes back one step, not out of the screen", async () => {
+  const listen = jest.spyOn(BackHandler, "addEventListener");
+  await openApp({ profile: null, routes });
+  await fill("Email", "ann@example.com");
+  await tap("Email me a code");
+  await screen.findByLabelText("Code");
+  act(() => void expect(listen.mock.lastCall[1]()).toBe(true));
+  await screen.findByLabelText("Email");
 });

@@ -1,8 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from "react";
 import { PixelRatio, View } from "react-native";
 
-/** 64 MB as a bitmap. At a phone's own density, 600 games would take more memory than an app is given. */
-const MOST_PIXELS = 16_000_000;
+import { findHighestDensity } from "@/platform/pictureSize";
 
 interface Props {
   width: number;
@@ -15,7 +14,7 @@ export function OffscreenPicture({ width, children, onReady }: Props) {
   const frame = useRef<View>(null);
   const [height, setHeight] = useState(0);
   const isMeasured = height > 0;
-  const scale = Math.min(1, Math.sqrt(MOST_PIXELS / (width * height)) / PixelRatio.get());
+  const scale = Math.min(1, findHighestDensity(width, height) / PixelRatio.get());
 
   const handOver = useEffectEvent(() => frame.current && onReady(frame.current));
   useEffect(() => {
