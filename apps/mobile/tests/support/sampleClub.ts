@@ -2,7 +2,7 @@ import { fork } from "node:child_process";
 import { once } from "node:events";
 import { request } from "node:http";
 import { join } from "node:path";
-import { json } from "node:stream/consumers";
+import { text } from "node:stream/consumers";
 
 import { act } from "expo-router/testing-library";
 
@@ -20,7 +20,8 @@ export async function startSampleClub() {
     };
     const sent = request(`${url}${path}?${new URLSearchParams(query)}`, { method, headers });
     const [response] = await once(sent.end(JSON.stringify(body)), "response");
-    const answer = await json(response).catch(() => null);
+    // Parsed here, since an object made outside Jest's sandbox doesn't pass for a plain one.
+    const answer = JSON.parse((await text(response)) || "null");
     return response.statusCode < 400 ? answer : { ...answer, refusal: response.statusCode };
   }
 
