@@ -71,7 +71,10 @@ test("with no signal a host plays three rounds by auto-advance, and they reach t
   }
   await eventually(() => shown.session.status === "finished");
   assert.deepEqual([shown.waitingGameIds.size, shown.past.length], [6, 1]);
-  assert.match(shown.report.waiting[2].text, /^Final: \w & \w 11–1 \w & \w \(round 1, court 1\)$/);
+  assert.match(
+    shown.report.describe(shown.report.waiting[2]),
+    /^Final: \w & \w 11–1 \w & \w \(round 1, court 1\)$/
+  );
 
   const results = (session) => session.rounds.flatMap((round) => round.games.map((it) => [it.id, it.scoreB]));
   const played = results(shown.session);
