@@ -6,6 +6,13 @@ import { startServer } from "../server.ts";
 import type { Invocation } from "./catalog.ts";
 
 const MOST_CLOSING_SECONDS = 15;
+const FIRST_PARENT = process.ppid;
+
+/** npm and npx pass a signal only to the shell that they started, which dies and would leave the server behind. */
+function followNpmShell(stop: () => unknown) {
+  if (!/^[^&]*pickleball-organizer[^&]*$/.test(process.env.npm_lifecycle_script ?? "")) return;
+  setInterval(() => process.ppid !== FIRST_PARENT && stop(), 100).unref();
+}
 
 /** A second signal changes nothing: under npm, one Ctrl-C arrives twice. */
 export function stopOnSignal(close: () => Promise<unknown>, mostSeconds = MOST_CLOSING_SECONDS) {
@@ -18,6 +25,7 @@ export function stopOnSignal(close: () => Promise<unknown>, mostSeconds = MOST_C
     process.exit(isClean ? 0 : 1);
   }
   process.on("SIGINT", stop).on("SIGTERM", stop);
+  followNpmShell(stop);
 }
 
 /** Passkeys need a host name, so the loopback address is shown by its name. */
