@@ -91,8 +91,9 @@ test("a pasted list becomes a themed night that a spectator follows until the li
   const phone = await startWizard(/Americano/);
   await phone.fill(
     "List of players",
-    "Who's in?\n1. Ann 3.5\n2. Bo\n\nCy, Di, Ed, Flo, Gus, Hal, Ivy"
+    "Who's in?\n1. Ann 3.5\n2. Bo\n\nCy, Di, Ed, Flo, Gus, Hal, Ivy\nMaybe"
   );
+  await phone.tap("Maybe", "checkbox");
   await phone.see("Ann · skill 3.5");
   await phone.tap("Add 9 players");
   await phone.tap("Next");

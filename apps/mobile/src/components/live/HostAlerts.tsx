@@ -5,6 +5,7 @@ import { Button, Note } from "@/components/ui";
 import { useLive } from "./LiveContext";
 import { RedrawSheet } from "./sheets/Confirmations";
 import { DisputeSheet, RivalRoundsSheet } from "./sheets/Disputes";
+import { SettingsSheet } from "./sheets/SettingsSheet";
 
 /** What only the host can settle. Each stays until it is settled. */
 export function HostAlerts() {
@@ -12,6 +13,12 @@ export function HostAlerts() {
   const round = currentRound(session);
   return (
     <>
+      {session.endedByLimit && (session.roundLimit ?? session.timeLimitMin) !== null && (
+        <Note
+          text={session.rounds.length === session.roundLimit ? "That was the last round." : "Time ran out."}
+          action={<Button label="Play on" onPress={() => open(<SettingsSheet />)} />}
+        />
+      )}
       {listRoundConflicts(session).map((conflict) => (
         <Note
           key={conflict.other.id}

@@ -13,7 +13,7 @@ export function HostMenu() {
   const { session, open, close } = useLive();
   const isOpen = session.status === "draft" || session.status === "live";
   const round = session.status === "live" ? currentRound(session) : undefined;
-  const canPlayOn = session.endedByLimit && (session.roundLimit ?? session.timeLimitMin) !== null;
+
   const goTo = (page: string) => () => {
     close();
     router.push(`/session/${session.id}/${page}`);
@@ -45,12 +45,8 @@ export function HostMenu() {
             onPress={() => open(<RedrawSheet round={round} />)}
           />
         )}
-        {(isOpen || canPlayOn) && (
-          <ListRow
-            icon="sliders"
-            title={isOpen ? "Courts and settings" : "Raise the limit and play on"}
-            onPress={() => open(<SettingsSheet />)}
-          />
+        {isOpen && (
+          <ListRow icon="sliders" title="Courts and settings" onPress={() => open(<SettingsSheet />)} />
         )}
         <ListRow
           icon="cast"

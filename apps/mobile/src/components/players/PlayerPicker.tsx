@@ -9,7 +9,7 @@ import { CandidateRows } from "./CandidateRows";
 import { GroupPickSheet } from "./GroupPickSheet";
 import { PasteListSheet } from "./PasteListSheet";
 import { PickedList } from "./PickedList";
-import { type Candidate, type PickedPlayer } from "./pickedPlayer";
+import { describeLastAdd, type Candidate, type PickedPlayer } from "./pickedPlayer";
 
 const FEW_RECENT = 6;
 
@@ -38,8 +38,6 @@ export function PlayerPicker({ players, onChange, findLimit = findSessionLimit, 
   const [showsGroups, setShowsGroups] = useState(false);
   const [showsAll, setShowsAll] = useState(false);
   const { me, recent, members } = useSuggestions(typed, [...present, ...players]);
-
-  const last = players.at(-1);
 
   function change(next: PickedPlayer[]) {
     setError(null);
@@ -82,11 +80,7 @@ export function PlayerPicker({ players, onChange, findLimit = findSessionLimit, 
       <Field
         label="Player name"
         // The list is under the keyboard, so this is where an add shows.
-        hint={
-          last
-            ? `${last.name} is in, which makes ${players.length}.`
-            : "Type a guest's name, or search members."
-        }
+        hint={describeLastAdd(players, present)}
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="next"

@@ -26,3 +26,14 @@ export const candidateKey = ({ profileId, name }: Omit<Candidate, "skill">) =>
 
 export const describeCandidate = ({ profileId, skill }: Candidate) =>
   [profileId ? "Member" : "Guest", skill && `skill ${skill.toFixed(1)}`].filter(Boolean).join(" · ");
+
+export function describeLastAdd(players: PickedPlayer[], present: readonly Pick<Candidate, "name">[]) {
+  const last = players.at(-1);
+  if (!last) return "Type a guest's name, or search members.";
+  const namesakes = [...present, ...players].filter(
+    (it) => it.name.toLowerCase() === last.name.toLowerCase()
+  );
+  return namesakes.length > 1
+    ? `${namesakes.length} players are called ${last.name}. An initial would tell them apart.`
+    : `${last.name} is in, which makes ${players.length}.`;
+}

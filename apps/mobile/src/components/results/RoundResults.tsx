@@ -9,7 +9,12 @@ function remarkOn({ status, ending }: Game) {
   return status === "void" ? " · Not counted" : " · Not finished";
 }
 
+/** The round that was drawn just before the session ended has no place on its sheet. */
+export const wasPlayed = ({ games }: Round) =>
+  games.some((it) => it.status !== "void" || it.scoreA + it.scoreB > 0);
+
 export function RoundResults({ round, nameOf }: { round: Round; nameOf(id: string): string }) {
+  if (!wasPlayed(round)) return null;
   return (
     <Section title={`Round ${round.number}`}>
       <RowGroup>

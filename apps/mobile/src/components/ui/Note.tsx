@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 
 import { useAnnouncement } from "@/platform/useAnnouncement";
 import { corner, usePalette } from "@/theme";
+import { useRoom } from "@/theme/useRoom";
 
 import { Icon } from "./Icon";
 import { Row } from "./Layout";
@@ -25,12 +26,15 @@ interface Props {
 export function Note({ text, tone = "muted", action }: Props) {
   const palette = usePalette();
   useAnnouncement(tone === "danger" ? text : null);
+  const { isCramped } = useRoom();
   if (!text) return null;
   const borderColor = tone === "muted" ? palette.border : palette[tone];
   return (
     <Row
+      wrap={isCramped}
       role={tone === "danger" ? "alert" : "status"}
       style={{
+        justifyContent: "flex-end",
         padding: 12,
         borderWidth: 1,
         borderColor,
@@ -39,7 +43,7 @@ export function Note({ text, tone = "muted", action }: Props) {
       }}
     >
       <Icon name={ICONS[tone]} tone={tone} size={18} />
-      <Text variant="small" grow>
+      <Text variant="small" style={{ flexGrow: 1, flexBasis: isCramped ? "80%" : 0 }}>
         {text}
       </Text>
       {action}

@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet } from "react-n
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { useBackInSheet } from "@/platform/useSystemBack";
-import { corner, PAGE_PADDING, PAGE_WIDTH, usePalette } from "@/theme";
+import { corner, PAGE_PADDING, PAGE_WIDTH, PINNED_FONT_SCALE, usePalette } from "@/theme";
 import { useRoom } from "@/theme/useRoom";
 
 import { Button, IconButton } from "./Button";
@@ -52,7 +52,12 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
       <UnsavedCount value={count}>
         <KeyboardAvoidingView
           behavior="padding"
-          style={{ flex: 1, paddingTop: top + 24, backgroundColor: palette.scrim }}
+          style={{
+            flex: 1,
+            paddingTop: top + 24,
+            paddingBottom: isTablet ? 24 : 0,
+            backgroundColor: palette.scrim
+          }}
         >
           <SheetPanel
             onClose={tryToLeave}
@@ -69,7 +74,6 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
               maxWidth: PAGE_WIDTH,
               flexShrink: 1,
               alignSelf: "center",
-
               paddingBottom: bottom,
               borderTopLeftRadius: corner.large,
               borderTopRightRadius: corner.large,
@@ -80,7 +84,13 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
             }}
             header={
               <Row style={{ padding: 8, paddingLeft: PAGE_PADDING }}>
-                <Text role="heading" aria-level={2} variant="heading" grow>
+                <Text
+                  role="heading"
+                  aria-level={2}
+                  variant="heading"
+                  grow
+                  maxFontSizeMultiplier={PINNED_FONT_SCALE}
+                >
                   {title}
                 </Text>
                 <IconButton icon="x" label="Close" tone="muted" onPress={tryToLeave} />
@@ -98,7 +108,12 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
               <Column
                 gap={8}
                 onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-                style={{ padding: PAGE_PADDING, paddingTop: 0 }}
+                style={{
+                  padding: PAGE_PADDING,
+                  paddingTop: 12,
+                  borderTopWidth: 1,
+                  borderColor: palette.border
+                }}
               >
                 {footer}
               </Column>

@@ -13,20 +13,20 @@ function describePlaces(session: Session) {
   const round = session.status === "live" ? currentRound(session) : undefined;
   const places = new Map<string, { key: string; isOver: boolean; title: string; body: string }>();
   if (!round) return places;
-  const where = ` in ${session.theme ?? formatLabel(session.format)}`;
+  const name = session.theme ?? formatLabel(session.format);
   for (const game of round.games) {
     const title = `Round ${round.number}: court ${game.court}`;
     const place = {
       key: game.id + game.court,
       isOver: isGameOver(game),
       title,
-      body: `Your game is ready${where}.`
+      body: `${name}: your game is ready.`
     };
     for (const id of lineupIds(game)) places.set(id, place);
   }
   const title = `Round ${round.number}: you sit this one out`;
   for (const id of round.bench)
-    places.set(id, { key: title, isOver: false, title, body: "Take a breather." });
+    places.set(id, { key: title, isOver: false, title, body: `${name}: take a breather.` });
   return places;
 }
 

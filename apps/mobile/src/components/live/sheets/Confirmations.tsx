@@ -1,13 +1,24 @@
-import { currentRound, isGameOver, type Game, type Round, type SessionIntent } from "@pickleball/shared";
+import {
+  currentRound,
+  findReachedLimit,
+  isGameOver,
+  type Game,
+  type Round,
+  type SessionIntent
+} from "@pickleball/shared";
 import type { ComponentProps } from "react";
 
 import { ConfirmSheet } from "@/components/ui";
 import { useTask } from "@/hooks/useTask";
 
 import { useLive } from "../LiveContext";
+import { useSessionClock } from "../useSessionClock";
 import { countOf } from "../wording";
 
-type Props = Pick<ComponentProps<typeof ConfirmSheet>, "title" | "message" | "confirmLabel" | "destructive">;
+type Props = Pick<
+  ComponentProps<typeof ConfirmSheet>,
+  "title" | "message" | "confirmLabel" | "cancelLabel" | "destructive"
+>;
 
 function ConfirmIntent({ intent, ...words }: Props & { intent: SessionIntent }) {
   const { send, close } = useLive();
@@ -21,7 +32,10 @@ const warnOfVoid = (count: number) =>
 
 /** It names the round that it was opened on, so it does nothing if another phone has advanced meanwhile. */
 export function NextRoundSheet({ round }: { round: Round }) {
-  const unfinished = countUnfinished(useLive().session.rounds[round.number - 1]);
+  const { session } = useLive();
+  const limit = findReachedLimit(session, useSessionClock(session).now);
+  const unfinished = countUnfinished(session.rounds[round.number - 1]);
+  if (limit && round.number === session.rounds.length) return <FinishSheet because={limit} />;
   return (
     <ConfirmIntent
       title={`Start round ${round.number + 1}?`}
@@ -55,12 +69,12 @@ export function VoidSheet({ game }: { game: Game }) {
   );
 }
 
-export function FinishSheet() {
+export function FinishSheet({ because = "No more rounds will be drawn" }: { because?: string }) {
   const unfinished = countUnfinished(currentRound(useLive().session));
   return (
     <ConfirmIntent
       title="Finish the session?"
-      message={`No more rounds will be drawn. ${unfinished > 0 ? warnOfVoid(unfinished) : "You can still correct scores."}`}
+      message={`${because}. ${unfinished > 0 ? warnOfVoid(unfinished) : "You can still correct scores."}`}
       confirmLabel="Finish"
       intent={{ type: "finish" }}
     />
@@ -74,6 +88,7 @@ export function CancelSheet() {
       title="Cancel the session?"
       message="None of its games will count, and this can't be undone."
       confirmLabel="Cancel session"
+      cancelLabel="Keep the session"
       intent={{ type: "cancel" }}
     />
   );

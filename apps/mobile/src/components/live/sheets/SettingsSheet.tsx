@@ -29,6 +29,9 @@ export function SettingsSheet() {
       {session.status === "live" && (
         <Text tone="muted">Scoring changes apply to this round too. Courts change from the next.</Text>
       )}
+      {session.status === "finished" && (
+        <Text tone="muted">Raise or remove the limit under Length to play on.</Text>
+      )}
       {session.format === "single_court" ? (
         <CourtStyleSegments
           count={activePlayers(session).length}
