@@ -2,7 +2,7 @@ import type { Session, SessionChange } from "@pickleball/shared";
 import { and, eq, inArray, or, sql, type SQLWrapper, type WithSubquery } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
 
-import { selectRows } from "../../../database/rows.ts";
+import { insertRows, selectRows } from "../../../database/rows.ts";
 import type { Db } from "../../../database/types.ts";
 import type { CommandLog } from "../domain/entries.ts";
 import { compareMembers } from "../domain/members.ts";
@@ -73,12 +73,12 @@ export function listRoundWrites(db: Db, changes: { sessionId: string; change: Se
   ];
 }
 
-export function listLogWrites(db: Db, logs: { sessionId: string; log: CommandLog }[]): Write[] {
+export function listLogWrites(logs: { sessionId: string; log: CommandLog }[]): Write[] {
   const commands = logs.flatMap(({ sessionId, log }) => log.commandIds.map((id) => ({ sessionId, id })));
   const entries = logs.flatMap(({ sessionId, log }) => log.entries.map((it) => ({ ...it, sessionId })));
   return [
-    commands.length > 0 && db.insert(sessionCommands).select(selectRows(sessionCommands, commands)),
-    entries.length > 0 && db.insert(scoreEntries).values(entries)
+    commands.length > 0 && insertRows(sessionCommands, commands),
+    entries.length > 0 && insertRows(scoreEntries, entries)
   ];
 }
 

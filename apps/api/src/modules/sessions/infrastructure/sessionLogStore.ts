@@ -18,7 +18,7 @@ export function createSessionLogStore(db: Db) {
         .where(and(eq(sessionCommands.sessionId, sessionId), inArray(sessionCommands.id, ids)));
       return new Set(rows.map(({ id }) => id));
     },
-    add: (sessionId: string, log: CommandLog) => sendEach(db, listLogWrites(db, [{ sessionId, log }])),
+    add: (sessionId: string, log: CommandLog) => sendEach(db, listLogWrites([{ sessionId, log }])),
     listForGame: (sessionId: string, gameId: string): Promise<ScoreEntry[]> =>
       db
         .select({ ...entryColumns, enteredByName: profiles.displayName })

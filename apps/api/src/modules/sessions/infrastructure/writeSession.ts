@@ -51,7 +51,7 @@ export async function writeChanges(db: Db, saves: SessionSave[]) {
   const writes = [
     ...listRoundWrites(db, described),
     ...listMemberWrites(db, saves),
-    ...listLogWrites(db, described)
+    ...listLogWrites(described)
   ];
   const saved = await alongWith(db, writes)
     .update(sessions)
