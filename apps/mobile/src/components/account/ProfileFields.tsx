@@ -1,16 +1,10 @@
-import { SKILL_LEVELS } from "@pickleball/shared";
 import { useController, useWatch } from "react-hook-form";
 
-import { Segments } from "@/components/ui";
+import { SkillChoice } from "@/components/players/SkillChoice";
 import { FormField } from "@/components/ui/FormField";
 
 import { PhotoPicker } from "./PhotoPicker";
 import type { ProfileForm } from "./useProfileForm";
-
-const SKILLS = [
-  ...SKILL_LEVELS.map((value) => ({ value, label: value.toFixed(1) })),
-  { value: null, label: "Not sure" }
-];
 
 export function ProfileFields({ form: { control } }: { form: ProfileForm }) {
   const { field: skill } = useController({ control, name: "skill" });
@@ -24,10 +18,9 @@ export function ProfileFields({ form: { control } }: { form: ProfileForm }) {
         autoComplete="name"
         autoCapitalize="words"
       />
-      <Segments
+      <SkillChoice
         label="Skill level, for even games"
-        options={SKILLS}
-        value={skill.value}
+        value={skill.value ?? null}
         onChange={skill.onChange}
       />
     </>

@@ -1,4 +1,5 @@
 import type { ChatMessage } from "@pickleball/shared";
+import { memo } from "react";
 
 import { Column, Text, Touchable } from "@/components/ui";
 import { useMe } from "@/hooks/useMe";
@@ -13,7 +14,7 @@ interface Props {
   onOpen(message: ChatMessage): void;
 }
 
-export function MessageBubble({ message, previous, inGroup, onOpen }: Props) {
+export const MessageBubble = memo(function MessageBubble({ message, previous, inGroup, onOpen }: Props) {
   const palette = usePalette();
   const isMine = message.senderId === useMe().id;
   const startsDay = !previous || !isSameDay(previous.sentAt, message.sentAt);
@@ -60,4 +61,4 @@ export function MessageBubble({ message, previous, inGroup, onOpen }: Props) {
       )}
     </Column>
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { ChatMessage, Conversation } from "@pickleball/shared";
 import { router, useLocalSearchParams } from "expo-router";
-import { useMemo, useState } from "react";
+import { useCallback, useMemo, useState } from "react";
 import { FlatList } from "react-native";
 
 import { useChatQuery, useSetBlockedMutation } from "@/api/chatApi";
@@ -40,8 +40,10 @@ function Thread({ chat }: { chat: Conversation }) {
   const { messages, query } = useThread(id);
   const newestFirst = useMemo(() => [...messages].reverse(), [messages]);
   const [subject, setSubject] = useState<Subject | null>(null);
-  const openMessage = (message: ChatMessage) =>
-    setSubject({ id: message.senderId, displayName: message.senderName, message });
+  const openMessage = useCallback(
+    (message: ChatMessage) => setSubject({ id: message.senderId, displayName: message.senderName, message }),
+    []
+  );
 
   return (
     <Screen
@@ -66,6 +68,7 @@ function Thread({ chat }: { chat: Conversation }) {
           ) : (
             <FlatList
               inverted
+              windowSize={5}
               tabIndex={0}
               data={newestFirst}
               renderItem={({ item, index }) => (

@@ -1,12 +1,19 @@
 import { eventPath, type PostedEvent } from "@pickleball/shared";
 import { router } from "expo-router";
+import { memo } from "react";
 
 import { Badge, Column, Row, Text, Touchable } from "@/components/ui";
 import { showDistance } from "@/components/venues/distance";
 
 import { describePlaces, describeStanding, describeStart } from "./describeEvent";
 
-export function EventRow({ event, namesVenue }: { event: PostedEvent; namesVenue: boolean }) {
+export const EventRow = memo(function EventRow({
+  event,
+  namesVenue
+}: {
+  event: PostedEvent;
+  namesVenue: boolean;
+}) {
   const distance = event.distanceKm !== undefined && showDistance(event.distanceKm);
   const where = [distance, namesVenue && event.venue?.name].filter(Boolean).join(" · ");
   return (
@@ -30,4 +37,4 @@ export function EventRow({ event, namesVenue }: { event: PostedEvent; namesVenue
       </Column>
     </Touchable>
   );
-}
+});

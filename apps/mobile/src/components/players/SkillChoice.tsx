@@ -7,6 +7,12 @@ const SKILLS = [
   { value: null, label: "Unrated" }
 ];
 
-export function SkillChoice(props: { value: number | null; onChange(skill: number | null): void }) {
+interface Props {
+  label?: string;
+  value: number | null;
+  onChange(skill: number | null): void;
+}
+
+export function SkillChoice(props: Props) {
   return <Segments<number | null> label="Skill" options={SKILLS} {...props} />;
 }

@@ -40,6 +40,7 @@ function LeagueDetail({ league }: { league: League }) {
       title={league.name}
       subtitle={`${league.season} · ${WEEKDAY_NAMES[league.weekday]}s`}
       actions={isAdmin && <IconButton icon="edit-2" label="Edit league" onPress={() => setEditing(true)} />}
+      view={tab}
       pinned={<TabStrip label="League" options={TABS} value={tab} onChange={setTab} />}
     >
       {tab === "Rosters" && <RostersTab league={league} isAdmin={isAdmin} />}

@@ -62,6 +62,7 @@ function TournamentView({ tournament, session, isHost, ownTeamId }: Props) {
           <IconButton icon="edit-2" label="Change or cancel" onPress={() => router.push(`/session/${id}`)} />
         )
       }
+      view={tab}
       pinned={
         <TabStrip
           label="Tournament"
