@@ -50,14 +50,22 @@ async function loadRows(tx: Db, tables: string[], batches: Backup["batches"]) {
     tx,
     keys.map(({ remove }) => remove)
   );
+  let refusal: unknown;
   for await (const { table, rows } of batches) {
+    // Damage can garble a row long before the checksum is reached. Reading on lets it be named as the cause.
+    if (refusal) continue;
     const name = sql.identifier(table);
     // "offset 0" has each row parsed once, not once for each column.
-    await tx.execute(sql`
+    await tx
+      .execute(
+        sql`
       insert into ${name} overriding system value select (whole_row).* from (
         select text::${name} as whole_row from json_array_elements_text(${JSON.stringify(rows)}::text::json) as text offset 0
-      ) as parsed`);
+      ) as parsed`
+      )
+      .catch((error: unknown) => (refusal = error));
   }
+  if (refusal) throw refusal;
   await runAll(
     tx,
     keys.map(({ add }) => add)

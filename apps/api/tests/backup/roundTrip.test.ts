@@ -72,10 +72,13 @@ test("a short, damaged, foreign or newer file is refused and loses nothing", asy
   const newer = JSON.stringify({ ...header, version: "9.0.0", migrations: [...header.migrations, 1] });
   const flipped = Buffer.from(whole);
   flipped[whole.length >> 1] ^= 1;
+  const garbled = pack([lines[0], lines[1].replace('["(', '["?'), ...lines.slice(2)]);
+  garbled.set(whole.subarray(-8), garbled.length - 8);
   const refusals = [
     [whole.subarray(0, whole.length >> 1), /damaged/],
     [whole.subarray(0, -1), /damaged/],
     [flipped, /damaged/],
+    [garbled, /damaged/],
     [pack(lines.slice(0, -1)), /cut short/],
     [pack([lines[0], ...lines.slice(2)]), /cut short/],
     [pack([lines[0], '{"table":"pg_authid","rows":[]}', ...lines.slice(1)]), /damaged/],
