@@ -1,4 +1,3 @@
-import rateLimit from "@fastify/rate-limit";
 import type { FastifyInstance } from "fastify";
 import type { Redis } from "ioredis";
 
@@ -33,9 +32,7 @@ export async function mountApi(app: FastifyInstance, deps: Deps, redis?: Redis) 
     app.log.debug({ method, route: routeOptions.url, status: reply.statusCode, ms: reply.elapsedTime });
   });
 
-  // Scores must still go in while Redis is away. A code's tries are counted in the database.
-  await app.register(rateLimit, { global: false, redis, skipOnError: true });
-  const gate = { throttle: createThrottle(app), backlog: createBacklog() };
+  const gate = { throttle: await createThrottle(app, redis), backlog: createBacklog() };
   await mountSocket(app, deps, gate);
   const routes = deps.features.flatMap((feature) => feature.routes);
   for (const route of [...routes, createOpenApiRoute(routes)]) mountRoute(app, deps, gate, route);

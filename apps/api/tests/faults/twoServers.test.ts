@@ -112,5 +112,13 @@ describe(
       await ok(score(host, game, 11, 3));
       await eventually(() => phone.firstGame().scoreA === 11, "the next score");
     });
+
+    test("without Redis each server still keeps to the rate limits", async () => {
+      await redis.stop();
+      const statuses = [];
+      while (statuses.length < 6)
+        statuses.push((await first.nobody.post("/auth/email", { email: "cy@example.com" })).status);
+      assert.deepEqual(statuses, [200, 200, 200, 200, 200, 429]);
+    });
   }
 );
