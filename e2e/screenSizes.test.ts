@@ -48,7 +48,7 @@ test("with long names and large text, the scoreboard still shows each partner an
 test("a clubhouse screen scrolls by itself when the standings overflow", async () => {
   const { token } = await ok(host.put(`/sessions/${night.id}/link`));
   const { page } = await open(server, { path: `/watch/${token}`, viewport: { width: 1920, height: 1080 } });
-  const lastRow = page.getByRole("button", { name: /games played/ }).last();
+  const lastRow = page.getByRole("button", { name: /games played/ }).nth(13);
   const isInView = async () => (await lastRow.boundingBox()).y < 1080;
   assert.equal(await isInView(), false);
   await page.clock.setSystemTime(Date.now() + 10_000);

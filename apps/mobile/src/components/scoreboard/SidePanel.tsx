@@ -24,7 +24,7 @@ export function SidePanel({ names, points, serve, onWin }: Props) {
   return (
     <Card highlighted={serve !== null} style={{ flex: 1, padding: 0, overflow: "hidden" }}>
       <TapArea grow label={label.filter(Boolean).join(". ")} onPress={onWin} style={{ flex: 1, padding: 12 }}>
-        <Row wrap gap={0} style={{ justifyContent: "center", columnGap: 8 }}>
+        <Row wrap gap={0} style={{ justifyContent: "center", columnGap: 6 }}>
           {names.map((name, index) => (
             <Text key={index} variant="title" style={{ maxWidth: "100%" }} {...FITTED}>
               {index > 0 ? `& ${name}` : name}
@@ -48,7 +48,7 @@ export function SidePanel({ names, points, serve, onWin }: Props) {
         </View>
         <Row gap={4} style={{ justifyContent: "center" }}>
           <Text variant="heading" tone="accentText" {...FITTED}>
-            {serve ? names[serve.server] : " "}
+            {serve ? names[serve.server] : "\u00a0"}
           </Text>
           {serve && (
             <Text variant="heading" tone="accentText" style={{ flexShrink: 0 }} {...FITTED}>

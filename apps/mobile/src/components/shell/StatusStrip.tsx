@@ -2,7 +2,7 @@ import { Icon, type IconName } from "@/components/ui/Icon";
 import { Row } from "@/components/ui/Layout";
 import { Text } from "@/components/ui/Text";
 import { Touchable } from "@/components/ui/Touchable";
-import { usePalette } from "@/theme";
+import { PINNED_FONT_SCALE, usePalette } from "@/theme";
 
 interface Props {
   icon: IconName;
@@ -26,7 +26,9 @@ export function StatusStrip({ icon, tone, text, onPress }: Props) {
       }}
     >
       <Icon name={icon} tone={tone} size={16} />
-      <Text variant="small">{text}</Text>
+      <Text variant="small" maxFontSizeMultiplier={PINNED_FONT_SCALE}>
+        {text}
+      </Text>
     </Row>
   );
   // A button takes no name from a status inside it.

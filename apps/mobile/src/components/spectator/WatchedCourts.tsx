@@ -13,7 +13,10 @@ export function WatchedCourts({ view: { games, bench, status } }: { view: Specta
     <>
       <Row wrap gap={12} style={{ alignItems: "stretch" }}>
         {games.map((game) => (
-          <Card key={game.court} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 240 }}>
+          <Card
+            key={game.court}
+            style={{ flexGrow: 1, flexShrink: 1, flexBasis: games.length > 4 ? 240 : 300 }}
+          >
             <Row>
               <Text variant="label" tone="muted" grow>{`Court ${game.court}`}</Text>
               <Badge label={GAME_STATES[game.status]} tone={game.status === "final" ? "done" : "muted"} />

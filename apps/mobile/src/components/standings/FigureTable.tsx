@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Row, TapArea, Text } from "@/components/ui";
 import { Gradual } from "@/components/ui/Gradual";
 import { corner, target, usePalette } from "@/theme";
+import { useFontScale } from "@/theme/fontScale";
 
 export interface Figure<Item> {
   heading: string;
@@ -26,7 +27,8 @@ interface Props<Item> {
 export function FigureTable<Item extends { id: string; name: string; rank?: number }>(props: Props<Item>) {
   const { label, items, figures, isRanked, ownId, onPress } = props;
   const palette = usePalette();
-  const line = { flexDirection: "row", alignItems: "center", gap: 4, paddingHorizontal: 12 } as const;
+  const gap = useFontScale() > 1 ? 8 : 4;
+  const line = { flexDirection: "row", alignItems: "center", gap, paddingHorizontal: 12 } as const;
   const fitted = { maxFontSizeMultiplier: 1.2, numberOfLines: 1 };
 
   const describe = (item: Item) =>
