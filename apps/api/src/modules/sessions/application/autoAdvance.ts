@@ -5,23 +5,30 @@ import { runSessionCommand } from "./runCommands.ts";
 import type { Saved } from "./saveSession.ts";
 
 const SWEEP_MS = 500;
+/** The sweep leaves these alone, or a busy server would search for each round twice. */
+const settlingIds = new Set<string>();
 
 /** Does what auto-advance or a limit calls for. An advance names its round, so a race still draws once. */
 export async function settleSession(deps: Deps, session: Session): Promise<Saved> {
   const intent = dueIntent(session, deps.now().toISOString());
+  if (!intent) return { session, deltas: [] };
+  settlingIds.add(session.id);
   try {
-    if (intent) return await runSessionCommand(deps, session.id, SERVER_ACTOR, intent);
+    return await runSessionCommand(deps, session.id, SERVER_ACTOR, intent);
   } catch (error) {
     // Somebody changed the session first.
     if (!(error instanceof Refusal)) throw error;
+    return { session, deltas: [] };
+  } finally {
+    settlingIds.delete(session.id);
   }
-  return { session, deltas: [] };
 }
 
 async function settleDueSessions(deps: Deps) {
   const due = await deps.stores.sessions.listDue(deps.now().toISOString());
   for (const { id, version } of due) {
     const session = await deps.stores.sessions.find(id);
+    if (settlingIds.has(id)) continue;
     try {
       if (session) await settleSession(deps, session);
       await deps.stores.sessions.clearDue(id, version);
