@@ -1,3 +1,4 @@
+import compress from "@fastify/compress";
 import type { FastifyInstance } from "fastify";
 import type { Redis } from "ioredis";
 
@@ -34,6 +35,13 @@ export async function mountApi(app: FastifyInstance, deps: Deps, redis?: Redis) 
 
   const gate = { throttle: await createThrottle(app, redis), backlog: createBacklog() };
   await mountSocket(app, deps, gate);
+  // Scores stay below the threshold. A session of 200 players is half a megabyte, on a court's weak signal.
+  await app.register(compress, {
+    threshold: 8 * 1024,
+    encodings: ["gzip"],
+    zlibOptions: { level: 1, chunkSize: 256 * 1024 },
+    globalDecompression: false
+  });
   const routes = deps.features.flatMap((feature) => feature.routes);
   for (const route of [...routes, createOpenApiRoute(routes)]) mountRoute(app, deps, gate, route);
   await mountWebApp(app, deps.settings.WEB_DIR);

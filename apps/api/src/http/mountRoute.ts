@@ -2,7 +2,6 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from "fastify";
 
 import type { Deps } from "../deps.ts";
 import { identifyBearer } from "../modules/accounts/application/tokens.ts";
-import { compressAnswer } from "./compress.ts";
 import type { Gate } from "./gate.ts";
 import { parseInput } from "./parseInput.ts";
 import type { Route, RouteInput } from "./route.ts";
@@ -52,7 +51,6 @@ export function mountRoute(app: FastifyInstance, deps: Deps, { throttle, backlog
       backlog.admit();
       if (route.access === "signedIn") await backlog.track(() => identify(request));
     },
-    onSend: compressAnswer,
     async handler(request, reply) {
       const work = () => answer(request, reply);
       return reply.send(await (route.waitsOutside ? work() : backlog.track(work)));
