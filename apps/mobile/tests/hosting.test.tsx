@@ -45,3 +45,14 @@ test("a fifth name is refused, and the four are still there after leaving the sc
   await tap("Quick start");
   await see("4 players");
 });
+
+test("an add is confirmed under the name box, and a namesake is pointed out", async () => {
+  await openApp();
+  await tap("Quick start");
+  await fill("Player name", "Sam");
+  await tap("Add");
+  await see("Sam is in, which makes 1.");
+  await fill("Player name", "Sam");
+  await tap("Add");
+  await see("2 players are called Sam. An initial would tell them apart.");
+});

@@ -9,7 +9,7 @@ import { CandidateRows } from "./CandidateRows";
 import { GroupPickSheet } from "./GroupPickSheet";
 import { PasteListSheet } from "./PasteListSheet";
 import { PickedList } from "./PickedList";
-import { describeLastAdd, type Candidate, type PickedPlayer } from "./pickedPlayer";
+import { describeAdd, type Candidate, type PickedPlayer } from "./pickedPlayer";
 
 const FEW_RECENT = 6;
 
@@ -34,6 +34,7 @@ export function PlayerPicker({ players, onChange, findLimit = findSessionLimit, 
   const [typed, setTyped] = useState("");
   const [pasted, setPasted] = useState("");
   const [error, setError] = useState<string | null>(null);
+  const [addedId, setAddedId] = useState<string>();
   const [isPasting, setIsPasting] = useState(false);
   const [showsGroups, setShowsGroups] = useState(false);
   const [showsAll, setShowsAll] = useState(false);
@@ -48,7 +49,10 @@ export function PlayerPicker({ players, onChange, findLimit = findSessionLimit, 
   function add(candidates: Candidate[]) {
     const limit = findLimit(players.length + candidates.length);
     setError(limit);
-    return limit ? null : change([...players, ...candidates.map((it) => ({ ...it, id: newId() }))]);
+    if (limit) return null;
+    const added = candidates.map((it) => ({ ...it, id: newId() }));
+    setAddedId(added.at(-1)?.id);
+    return change([...players, ...added]);
   }
 
   function addSearched(candidates: Candidate[]) {
@@ -80,7 +84,7 @@ export function PlayerPicker({ players, onChange, findLimit = findSessionLimit, 
       <Field
         label="Player name"
         // The list is under the keyboard, so this is where an add shows.
-        hint={describeLastAdd(players, present)}
+        hint={describeAdd(addedId, players, present)}
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="next"

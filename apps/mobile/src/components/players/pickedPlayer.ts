@@ -27,8 +27,12 @@ export const candidateKey = ({ profileId, name }: Omit<Candidate, "skill">) =>
 export const describeCandidate = ({ profileId, skill }: Candidate) =>
   [profileId ? "Member" : "Guest", skill && `skill ${skill.toFixed(1)}`].filter(Boolean).join(" · ");
 
-export function describeLastAdd(players: PickedPlayer[], present: readonly Pick<Candidate, "name">[]) {
-  const last = players.at(-1);
+export function describeAdd(
+  addedId: string | undefined,
+  players: PickedPlayer[],
+  present: readonly Pick<Candidate, "name">[]
+) {
+  const last = players.find((it) => it.id === addedId);
   if (!last) return "Type a guest's name, or search members.";
   const namesakes = [...present, ...players].filter(
     (it) => it.name.toLowerCase() === last.name.toLowerCase()
