@@ -17,7 +17,6 @@ const listFiles = (folder) =>
     .sort();
 
 const EVERY_CHARACTER = Array.from({ length: 0x10000 }, (_, code) => String.fromCharCode(code)).join("");
-// Without the QR reader, since joining an event needs a signal anyway.
 const SHELL = /^(index\.html|manifest\.json|favicon\.ico|_expo\/.*\.js|.*\.ttf)$/;
 const HASHED_NAME = /[.-][0-9a-f]{32}\b/;
 
@@ -73,5 +72,8 @@ execSync(["npx expo export --platform web", ...process.argv.slice(2)].join(" "),
 });
 for (const font of listBuilt(/\.ttf$/)) await lightenFont(font);
 preloadFonts(listBuilt(/\.ttf$/));
-await buildServiceWorker(listBuilt(SHELL));
+// Joining an event needs a signal anyway.
+const isQrReader = (file) =>
+  /(?<!entry)-\w{32}\.js$/.test(file) && readFileSync(inDist(file)).includes("zxing");
+await buildServiceWorker(listBuilt(SHELL).filter((file) => !isQrReader(file)));
 await Promise.all(listBuilt(/\.(js|css|json|ico|ttf|wasm)$/).map(compress));

@@ -2,6 +2,7 @@ import { Tabs } from "expo-router/js-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName } from "@/components/ui";
+import { AfterFrame } from "@/components/ui/Gradual";
 import { showUnread, useChats } from "@/hooks/chat/useChats";
 import { font, TAB_BAR_HEIGHT, usePalette } from "@/theme";
 import { useRoom } from "@/theme/useRoom";
@@ -23,7 +24,10 @@ export function MainTabs() {
   const { isTablet } = useRoom();
   return (
     <Tabs
-      screenLayout={pauseWhenHidden}
+      // The bar answers at once, and a tab's first opening follows.
+      screenLayout={({ navigation, children }) =>
+        pauseWhenHidden({ navigation, children: <AfterFrame>{children}</AfterFrame> })
+      }
       screenOptions={{
         headerShown: false,
         sceneStyle: { backgroundColor: palette.background },
