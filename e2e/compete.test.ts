@@ -122,7 +122,7 @@ test("after a restart with no signal a tournament opens and is scored, and the s
   await phone.see("Start play");
   await eventually(() => phone.page.evaluate(`JSON.stringify(localStorage).includes("${gains}")`));
 
-  await phone.page.waitForFunction("navigator.serviceWorker.controller");
+  await phone.page.waitForFunction(() => navigator.serviceWorker.controller);
   await phone.setOffline(true);
   await phone.page.reload();
   await phone.tap("Start play");

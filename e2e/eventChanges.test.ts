@@ -62,10 +62,11 @@ test("a joined event shows once on Home, and still opens after a restart with no
   await postNewEvent(host, { ...here, title: "Other night" });
   const phone = await open(server, { person: bo });
   await phone.see("Other night");
+  await phone.page.waitForFunction(() => JSON.stringify(localStorage).includes("Joined night"));
   await phone.page.getByText("Joined night").nth(1).waitFor({ state: "detached" });
   await phone.see("Joined night");
 
-  await phone.page.waitForFunction("navigator.serviceWorker.controller");
+  await phone.page.waitForFunction(() => navigator.serviceWorker.controller);
   await phone.setOffline(true);
   await phone.page.reload();
   await phone.tap(/Joined night/);
