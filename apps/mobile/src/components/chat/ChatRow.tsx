@@ -25,7 +25,7 @@ export function ChatRow({ chat }: { chat: Conversation }) {
             <Text variant="strong" numberOfLines={1} grow>
               {chat.title}
             </Text>
-            <Text variant="small" tone="muted">
+            <Text variant="small" tone="muted" maxFontSizeMultiplier={1.2}>
               {showWhen(chat.activeAt)}
             </Text>
           </Row>

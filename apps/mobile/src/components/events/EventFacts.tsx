@@ -6,7 +6,7 @@ import {
   Badge,
   Button,
   Card,
-  Column,
+  Columns,
   ListRow,
   RowGroup,
   Text,
@@ -22,36 +22,37 @@ export function EventFacts({ event }: { event: PostedEvent }) {
   const { venue, code } = event;
   const link = SERVER_URL + eventPath(code);
   const copyLink = () => Clipboard.setStringAsync(link).then(() => toastDone("Link copied"), toastFailure);
-  return (
-    // A host opens this page to hold the QR up, so for them it comes first.
-    <Column gap={16} style={event.isHost && { flexDirection: "column-reverse" }}>
-      <RowGroup>
-        <ListRow icon="calendar" title={describeStart(event.startsAt)} />
-        {venue && (
-          <ListRow
-            icon="map-pin"
-            title={venue.name}
-            detail={describeVenueTown(venue)}
-            onPress={() => router.push(`/venue/${venue.id}`)}
-          />
-        )}
+  const facts = (
+    <RowGroup key="facts">
+      <ListRow icon="calendar" title={describeStart(event.startsAt)} />
+      {venue && (
         <ListRow
-          icon="users"
-          title={describePlaces(event)}
-          detail={`${formatLabel(event.format)} · ${event.visibility === "public" ? "Public" : "Code only"}`}
-          trailing={<Badge {...describeStanding(event)} />}
+          icon="map-pin"
+          title={venue.name}
+          detail={describeVenueTown(venue)}
+          onPress={() => router.push(`/venue/${venue.id}`)}
         />
-      </RowGroup>
-      <Card>
-        <Text variant="label" tone="muted" center>
-          Event code
-        </Text>
-        <Text variant="score" center selectable style={{ letterSpacing: 6 }}>
-          {code}
-        </Text>
-        <QrCode value={link} label="QR code for this event" />
-        <Button kind="quiet" icon="link" label="Copy link" onPress={copyLink} />
-      </Card>
-    </Column>
+      )}
+      <ListRow
+        icon="users"
+        title={describePlaces(event)}
+        detail={`${formatLabel(event.format)} · ${event.visibility === "public" ? "Public" : "Code only"}`}
+        trailing={<Badge {...describeStanding(event)} />}
+      />
+    </RowGroup>
   );
+  const poster = (
+    <Card key="poster">
+      <Text variant="label" tone="muted" center>
+        Event code
+      </Text>
+      <Text variant="score" center selectable style={{ letterSpacing: 6 }}>
+        {code}
+      </Text>
+      <QrCode value={link} label="QR code for this event" />
+      <Button kind="quiet" icon="link" label="Copy link" onPress={copyLink} />
+    </Card>
+  );
+  // A host opens this page to hold the QR up, so for them it comes first.
+  return <Columns>{event.isHost ? [poster, facts] : [facts, poster]}</Columns>;
 }

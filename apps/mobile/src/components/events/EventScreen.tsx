@@ -32,6 +32,7 @@ export function EventScreen() {
           />
         )
       }
+      wide
       view={tab}
       pinned={<TabStrip label="Event" options={TABS} value={tab} onChange={setTab} />}
       footer={<EventActions event={event} />}

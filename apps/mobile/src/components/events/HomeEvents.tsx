@@ -29,7 +29,7 @@ export function HomeEvents() {
         <EventList
           filter={{ list: "myVenues" }}
           except={mine}
-          empty={<Text tone="muted">Join the venues where you play, and their new events show here.</Text>}
+          empty={<Text tone="muted">Nothing new. Events at the venues that you join show here.</Text>}
         />
         <Button icon="map-pin" label="Nearby events" onPress={() => router.push("/nearby")} />
       </Section>

@@ -21,7 +21,7 @@ export function PointInUse() {
   return (
     <Row>
       <Icon name={point && point === home ? "home" : "navigation"} tone="muted" size={16} />
-      <Text variant="small" tone="muted" grow>
+      <Text variant="small" tone="muted" maxFontSizeMultiplier={1.3} grow>
         {describePoint()}
       </Text>
       <Button kind="quiet" label={point ? "Change" : "Near me"} onPress={() => setChoosing(true)} />

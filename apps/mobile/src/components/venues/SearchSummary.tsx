@@ -24,12 +24,17 @@ export function SearchSummary({ answer: { place, otherPlaces, unmatched, total }
   return (
     <Row style={{ minHeight: target.other }}>
       <Icon name="map-pin" tone="muted" size={16} />
-      <Text role="status" variant="small" tone="muted" grow>
+      <Text role="status" variant="small" tone="muted" maxFontSizeMultiplier={1.3} grow>
         {`${unmatched ? `No “${unmatched}” there. ` : ""}${total} ${total === 1 ? "venue" : "venues"}${place ? "" : ", measured"} ${where}`}
       </Text>
       {!place && <Button kind="quiet" label="Clear" onPress={() => onSearch("")} />}
       {otherPlaces.length > 0 && (
-        <Button kind="quiet" label="Other places" onPress={() => setChoosing(true)} />
+        <Button
+          kind="quiet"
+          label="Others"
+          aria-label="Others of this name"
+          onPress={() => setChoosing(true)}
+        />
       )}
       {isChoosing && (
         <Sheet title="Did you mean" onClose={() => setChoosing(false)}>

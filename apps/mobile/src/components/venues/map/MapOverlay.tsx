@@ -21,26 +21,30 @@ export function MapOverlay({ view, size, map, origin, chosenId, onPressMarker }:
     return x > 0 && y > 0 && x < size.width - PIN_SIZE / 2 && y < size.height - PIN_SIZE / 2;
   });
   const start = origin && { ...locate(origin), width: ORIGIN_SIZE, height: ORIGIN_SIZE };
+  const scaleBar = { x: 52, y: size.height - 20, width: 104, height: 32 };
+  const zoomButtons = { x: size.width - 32, y: 58, width: 48, height: 100 };
 
   return (
     <>
-      {placeLabels({ ...map, markers }, locate, size, start ? [start] : []).map((label, at) => (
-        <Text
-          key={at}
-          aria-hidden
-          center
-          tone={label.isVenue ? "text" : "muted"}
-          selectable={false}
-          allowFontScaling={false}
-          numberOfLines={1}
-          style={[
-            centredOn(label, label.width + 8, LABEL_HEIGHT),
-            { fontSize: 12, lineHeight: LABEL_HEIGHT }
-          ]}
-        >
-          {label.text}
-        </Text>
-      ))}
+      {placeLabels({ ...map, markers }, locate, size, [scaleBar, zoomButtons, ...(start ? [start] : [])]).map(
+        (label, at) => (
+          <Text
+            key={at}
+            aria-hidden
+            center
+            tone={label.isVenue ? "text" : "muted"}
+            selectable={false}
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={[
+              centredOn(label, label.width + 8, LABEL_HEIGHT),
+              { fontSize: 12, lineHeight: LABEL_HEIGHT }
+            ]}
+          >
+            {label.text}
+          </Text>
+        )
+      )}
       {start && (
         <View style={centredOn(start, ORIGIN_SIZE)}>
           <OriginDot />
