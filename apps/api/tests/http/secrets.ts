@@ -7,8 +7,8 @@ const ofPerson = ({ email, token }) => [email, token];
 /** What of a club a role must never be told. */
 function listSecrets(club, role) {
   const { host, player, friend, link, whisper, direct, codeEvent, passkey } = club;
-  const players = [...ofPerson(player), ":30.43", ":-97.91", club.notice.id];
-  const hosts = [...ofPerson(host), ":30.31", ":-97.83", link.token, whisper.body, direct.id, passkey.id];
+  const players = [...ofPerson(player), '":30.43', '":-97.91', club.notice.id];
+  const hosts = [...ofPerson(host), '":30.31', '":-97.83', link.token, whisper.body, direct.id, passkey.id];
   const { session, draft, game, group, message, league, tournament } = club;
   const ids = [session, draft, game, group, message, league, tournament, codeEvent].map(({ id }) => id);
   const members = [club.mark, `"${codeEvent.code}"`, ...ids];
