@@ -81,15 +81,20 @@ export function createSyncClient(ledger: Ledger, deps: SyncDeps) {
     }
   }
 
-  /** Shows at once, unless it has a round to draw first. Rejects with the engine's Refusal. */
-  async function send(sessionId: string, intent: SessionIntent): Promise<Session> {
+  /**
+   * Shows at once, unless it has a round to draw first. Rejects with the engine's Refusal. `onTaken` runs in the
+   * same turn as the change, so that a sheet that it closes is not drawn once more first.
+   */
+  async function send(sessionId: string, intent: SessionIntent, onTaken?: () => void): Promise<Session> {
     const seen = mustFind(sessionId);
     const corrected = "gameId" in intent ? findGame(seen, intent.gameId)?.game.enteredAt : null;
     const stamped = stamp(sessionId, withView(seen, intent), corrected) as SessionCommand;
     const command = isDrawCommand(stamped) ? await withDraw(stamped) : stamped;
     const session = mustFind(sessionId);
-    if (applyCommand(session, command, { actorId, now: command.at }) === session) return session;
-    return enqueue(command);
+    const isChange = applyCommand(session, command, { actorId, now: command.at }) !== session;
+    const next = isChange ? enqueue(command) : session;
+    onTaken?.();
+    return next;
   }
 
   function findDue(session: Session) {

@@ -1,10 +1,11 @@
 import { TOURNAMENT_KINDS, WEEKDAY_NAMES } from "@pickleball/shared";
-import { router, useFocusEffect } from "expo-router";
-import { useCallback, type ReactNode } from "react";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
 
 import { useLeaguesInfiniteQuery } from "@/api/competeApi";
 import { Button, Columns, Empty, ListRow, Loaded, Row, RowGroup, Screen, Section } from "@/components/ui";
 import { useSessionList } from "@/hooks/session/useSessionList";
+import { useOnReturn } from "@/hooks/useOnReturn";
 
 import { StatusBadge } from "./StatusBadge";
 import { showDayAndClock } from "./times";
@@ -24,8 +25,7 @@ interface ListProps<Item> {
 }
 
 function CompetitionList<Item>({ title, query, empty, children }: ListProps<Item>) {
-  const { refetch } = query;
-  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  useOnReturn(query.refetch);
   return (
     <Section title={title}>
       <Loaded query={query}>

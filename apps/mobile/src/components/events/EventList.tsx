@@ -1,10 +1,10 @@
 import type { PostedEvent } from "@pickleball/shared";
-import { useFocusEffect } from "expo-router";
-import { useCallback, useRef, type ReactNode } from "react";
+import type { ReactNode } from "react";
 
 import { useEventsInfiniteQuery, type EventFilter } from "@/api/eventsApi";
 import { explainFailure, NO_CONNECTION } from "@/api/failure";
 import { Button, Loading, Note, RowGroup } from "@/components/ui";
+import { useOnReturn } from "@/hooks/useOnReturn";
 
 import { EventRow } from "./EventRow";
 
@@ -21,14 +21,7 @@ interface Props {
 export function EventList({ filter, lastSeen, except = [], empty }: Props) {
   const { currentData, error, refetch, hasNextPage, fetchNextPage, isFetchingNextPage } =
     useEventsInfiniteQuery(filter);
-  const wasShown = useRef(false);
-  // Home stays mounted, so it would otherwise never learn of a new event.
-  useFocusEffect(
-    useCallback(() => {
-      if (wasShown.current) void refetch();
-      wasShown.current = true;
-    }, [refetch])
-  );
+  useOnReturn(refetch);
 
   const listed = currentData?.pages.flatMap((page) => page.items) ?? lastSeen;
   const events = listed?.filter(({ id }) => !except.some((shown) => shown.id === id));

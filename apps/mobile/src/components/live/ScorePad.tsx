@@ -1,7 +1,8 @@
 import { MAX_POINTS, type GameRules, type Side } from "@pickleball/shared";
-import { useState } from "react";
+import { memo, useState } from "react";
 
 import { Card, Chip, Column, IconButton, Row, Text } from "@/components/ui";
+import { useSteadyCallback } from "@/hooks/useSteadyCallback";
 
 export type Points = Record<Side, number>;
 
@@ -18,16 +19,35 @@ const KEYS_A_ROW = 6;
 const countKeys = ({ target, winBy }: GameRules) =>
   winBy === 1 ? target : Math.ceil((target + 3) / KEYS_A_ROW) * KEYS_A_ROW;
 
+interface KeyProps {
+  lost: number;
+  chosen: boolean;
+  winner: Side;
+  onPick(winner: Side, lost: number): void;
+}
+
+const PointsKey = memo(function PointsKey({ lost, chosen, winner, onPick }: KeyProps) {
+  return (
+    <Chip
+      role="radio"
+      label={String(lost)}
+      chosen={chosen}
+      style={{ width: "15.6%", paddingHorizontal: 0 }}
+      onPress={() => onPick(winner, lost)}
+    />
+  );
+});
+
 /** Who won and what the losers got settle a final, so it takes two taps. Plus and minus reach any other. */
 export function ScorePad({ rules, points, sideName, onChange }: Props) {
   const [winner, setWinner] = useState<Side | null>(null);
   const loser = winner === "A" ? "B" : "A";
 
-  function settle(won: Side, lost: number) {
+  const settle = useSteadyCallback((won: Side, lost: number) => {
     const high = Math.max(rules.target, lost + rules.winBy);
     setWinner(won);
     onChange(won === "A" ? { A: high, B: lost } : { A: lost, B: high });
-  }
+  });
 
   const drawSide = (side: Side, other: Side) => {
     const name = sideName(side);
@@ -91,13 +111,12 @@ export function ScorePad({ rules, points, sideName, onChange }: Props) {
           </Text>
           <Row wrap gap={4} role="radiogroup" aria-label={`Points for ${sideName(loser)}`}>
             {Array.from({ length: countKeys(rules) }, (_, lost) => (
-              <Chip
+              <PointsKey
                 key={lost}
-                role="radio"
-                label={String(lost)}
+                lost={lost}
                 chosen={points[loser] === lost}
-                style={{ width: "15.6%", paddingHorizontal: 0 }}
-                onPress={() => settle(winner, lost)}
+                winner={winner}
+                onPick={settle}
               />
             ))}
           </Row>

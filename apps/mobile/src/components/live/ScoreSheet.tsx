@@ -19,10 +19,9 @@ export function ScoreSheet({ game: seen }: { game: Game }) {
   const [doubt, setDoubt] = useState<Exclude<FinalVerdict, { kind: "valid" }> | null>(null);
   const points = typed ?? { A: game.scoreA, B: game.scoreB };
 
-  const save = useTask(async ({ A, B }: Points, status: "playing" | "final") => {
-    await live.send({ type: "score", gameId: game.id, scoreA: A, scoreB: B, status });
-    live.close();
-  });
+  const save = useTask(({ A, B }: Points, status: "playing" | "final") =>
+    live.send({ type: "score", gameId: game.id, scoreA: A, scoreB: B, status }, live.close)
+  );
 
   function saveFinal(final: Points) {
     const verdict = judgeFinal(rules, final.A, final.B);

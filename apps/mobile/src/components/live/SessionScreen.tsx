@@ -28,7 +28,7 @@ function LiveSession({ state }: { state: ReturnType<typeof useSession> & Pick<Li
       nameOf: indexSessionNames(state.session),
       open,
       close,
-      submit: async (intent) => void ((await commands.attempt(intent)) && close())
+      submit: async (intent) => void (await commands.attempt(intent, close))
     };
   }, [state, commands]);
   return (

@@ -5,6 +5,7 @@ import { Provider } from "react-redux";
 
 import { Toasts } from "@/components/ui";
 import { SERVER_URL } from "@/platform/serverUrl";
+import { warmPages } from "@/platform/warmPages";
 import { watchConnection } from "@/realtime/keepSocketOpen";
 import { restoreAccount } from "@/store/accountStorage";
 import { createStore } from "@/store/createStore";
@@ -27,7 +28,9 @@ function Pages() {
   }, [dispatch]);
 
   useEffect(() => {
-    if (ready) void SplashScreen.hideAsync();
+    if (!ready) return;
+    void SplashScreen.hideAsync();
+    warmPages();
   }, [ready]);
 
   return ready && <PageStack />;

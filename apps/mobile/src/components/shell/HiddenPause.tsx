@@ -2,6 +2,8 @@ import type { Store } from "@reduxjs/toolkit";
 import { useMemo, type ReactNode } from "react";
 import { Provider, useStore } from "react-redux";
 
+import { afterPaint } from "@/hooks/afterPaint";
+
 interface Props {
   navigation: {
     isFocused(): boolean;
@@ -19,8 +21,7 @@ function subscribeInFront(store: Store, navigation: Props["navigation"], listene
   const stops = [
     store.subscribe(() => isAwake && navigation.isFocused() && listener()),
     navigation.addListener("blur", () => (isAwake = false)),
-    // After the frame that brings it back, so that the tap is answered first.
-    navigation.addListener("focus", () => requestAnimationFrame(() => setTimeout(wake)))
+    navigation.addListener("focus", () => afterPaint(wake))
   ];
   return () => stops.forEach((stop) => stop());
 }

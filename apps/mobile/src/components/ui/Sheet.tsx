@@ -7,6 +7,7 @@ import { corner, PAGE_PADDING, PAGE_WIDTH, PINNED_FONT_SCALE, usePalette } from 
 import { useRoom } from "@/theme/useRoom";
 
 import { Button, IconButton } from "./Button";
+import { AfterFrame } from "./Gradual";
 import { Column, Row } from "./Layout";
 import { Note } from "./Note";
 import { SheetPanel } from "./SheetPanel";
@@ -121,7 +122,9 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
           </SheetPanel>
         </KeyboardAvoidingView>
       </UnsavedCount>
-      <Toasts floor={bottom + (footer && !isTablet ? footerHeight : 0)} />
+      <AfterFrame>
+        <Toasts floor={bottom + (footer && !isTablet ? footerHeight : 0)} />
+      </AfterFrame>
       {question && <ConfirmSheet {...question} />}
     </SheetWindow>
   );

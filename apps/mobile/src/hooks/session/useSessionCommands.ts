@@ -11,11 +11,11 @@ export function useSessionCommands(sessionId: string) {
   return useMemo(
     () => ({
       /** Resolves to the next session, or rejects with a Refusal for the screen to show. */
-      send: (intent: SessionIntent) => client.send(sessionId, intent),
+      send: (intent: SessionIntent, onTaken?: () => void) => client.send(sessionId, intent, onTaken),
       /** Shows a refusal as a toast, and resolves to whether it was done. */
-      async attempt(intent: SessionIntent) {
+      async attempt(intent: SessionIntent, onTaken?: () => void) {
         try {
-          await client.send(sessionId, intent);
+          await client.send(sessionId, intent, onTaken);
           return true;
         } catch (error) {
           if (!(error instanceof Refusal)) throw error;
