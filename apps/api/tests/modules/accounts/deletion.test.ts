@@ -118,7 +118,10 @@ test("deletion leaves no trace of a person in any table, and changes nobody's re
     assert.ok(download.includes(held), held);
   assert.ok(!download.includes(bo.email));
   const { items: duties } = await ok(zed.get("/me/duties"));
-  assert.deepEqual(new Set(duties.map(({ kind }) => kind)), new Set(["session", "league", "group"]));
+  assert.deepEqual(
+    new Set(duties.map(({ kind }) => kind)),
+    new Set(["session", "tournament", "league", "group"])
+  );
 
   const readResults = () =>
     Promise.all(

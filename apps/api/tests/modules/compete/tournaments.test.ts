@@ -72,3 +72,13 @@ test("a tournament is in its host's download, and passes to a player when they g
   await ok(ben.post(`/sessions/${sessionId}/start`));
   assert.equal((await playOut(ben, sessionId, 11, 7)).rounds.length, 3);
 });
+
+test("before a deletion, a tournament is listed as a tournament and by its name", async () => {
+  const cy = await server.signUp("Cy");
+  await ok(cy.post("/tournaments", plan("round_robin", 4)));
+  const { items } = await ok(cy.get("/me/duties"));
+  assert.deepEqual(
+    items.map(({ kind, title, withoutSuccessor }) => [kind, title, withoutSuccessor]),
+    [["tournament", "Spring Open", "The tournament is cancelled"]]
+  );
+});

@@ -91,13 +91,17 @@ export const sessionPersonalData: PersonalData = {
     const successors = hosted.map(await loadSuccessors(deps, hosted));
     const people = await deps.stores.profiles.findPeople([...new Set(successors.flat())]);
     const names = new Map(people.map(({ id, displayName }) => [id, displayName]));
-    return hosted.map((session, index) => ({
-      id: session.id,
-      kind: "session",
-      title: session.theme ?? formatLabel(session.format),
-      candidates: (successors[index] ?? []).map((id) => ({ id, displayName: names.get(id) ?? "" })),
-      withoutSuccessor: session.status === "live" ? "The session finishes" : "The session is cancelled"
-    }));
+    const tournamentIds = new Set((await deps.stores.tournaments.listFor(profileId)).map(({ id }) => id));
+    return hosted.map((session, index) => {
+      const kind = tournamentIds.has(session.id) ? "tournament" : "session";
+      return {
+        id: session.id,
+        kind,
+        title: session.theme ?? formatLabel(session.format),
+        candidates: (successors[index] ?? []).map((id) => ({ id, displayName: names.get(id) ?? "" })),
+        withoutSuccessor: `The ${kind} ${session.status === "live" ? "finishes" : "is cancelled"}`
+      };
+    });
   },
 
   async gather({ stores }, profileId) {
