@@ -3,6 +3,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as Notifications from "expo-notifications";
 import { AppState, Platform } from "react-native";
 
+import { findNoticePage } from "./noticePage";
+
 const CHANNEL_ID = "sessions";
 const ASKED_KEY = "askedToNotify";
 
@@ -23,23 +25,24 @@ export async function askToNotify() {
 }
 
 /** While the app is in front it shows its own message instead. */
-export async function raiseNotification({ id, kind, title, body, sessionId }: Notice) {
+export async function raiseNotification(notice: Notice) {
+  const { id, kind, title, body, sessionId } = notice;
   if (AppState.currentState === "active") return;
   await openChannel();
   await Notifications.scheduleNotificationAsync({
     // A session's newest court takes the place of its last one.
     identifier: kind === "next_court" ? `court:${sessionId}` : id,
-    content: { title, body, sound: true, data: { sessionId } },
+    content: { title, body, sound: true, data: { page: findNoticePage(notice) } },
     trigger: Platform.OS === "android" ? { channelId: CHANNEL_ID } : null
   });
 }
 
-export function onNotificationOpened(openSession: (sessionId: string) => void) {
+export function onNotificationOpened(open: (page: string) => void) {
   function follow(tap: Notifications.NotificationResponse | null) {
-    const sessionId = tap?.notification.request.content.data?.sessionId;
-    if (typeof sessionId !== "string") return;
+    const page = tap?.notification.request.content.data?.page;
+    if (typeof page !== "string") return;
     Notifications.clearLastNotificationResponse();
-    openSession(sessionId);
+    open(page);
   }
   // The tap that started the app came before there was anyone to hear it.
   follow(Notifications.getLastNotificationResponse());

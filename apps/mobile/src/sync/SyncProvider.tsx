@@ -64,7 +64,7 @@ export function SyncProvider({ profileId, children }: SyncProviderProps) {
     };
   }, [store, profileId]);
 
-  useEffect(() => onNotificationOpened((sessionId) => router.navigate(`/session/${sessionId}`)), []);
+  useEffect(() => onNotificationOpened((page) => router.navigate(page)), []);
 
   // Carrying on with an empty outbox would overwrite the one that couldn't be read.
   if (opened instanceof Error) throw opened;

@@ -9,7 +9,15 @@ import { openApp, see } from "../support/openApp";
 
 const device = jest.mocked(Notifications);
 const SESSION_ID = "00000000-0000-4000-8000-00000000000a";
-const TAP = { notification: { request: { content: { data: { sessionId: SESSION_ID } } } } };
+const COURT_CALL = { id: "1", kind: "next_court", title: "Court 2", body: "With Bo", sessionId: SESSION_ID };
+
+/** What the system reports when the notification that was raised for `notice` is tapped. */
+async function tapOn(notice) {
+  AppState.currentState = "background";
+  await raiseNotification(notice);
+  AppState.currentState = "active";
+  return { notification: { request: device.scheduleNotificationAsync.mock.lastCall[0] } };
+}
 
 beforeEach(async () => {
   jest.clearAllMocks();
@@ -25,11 +33,10 @@ test("leave is asked for once, though Android says denied before it has ever ask
 });
 
 test("a court call sounds while the app is away, on Android through its own channel", async () => {
-  const notice = { id: "1", kind: "next_court", title: "Court 2", body: "With Bo", sessionId: SESSION_ID };
   AppState.currentState = "active";
-  await raiseNotification(notice);
+  await raiseNotification(COURT_CALL);
   AppState.currentState = "background";
-  await raiseNotification(notice);
+  await raiseNotification(COURT_CALL);
 
   const channelId = device.setNotificationChannelAsync.mock.calls[0]?.[0];
   expect(channelId).toBe(Platform.select({ android: "sessions" }));
@@ -39,16 +46,20 @@ test("a court call sounds while the app is away, on Android through its own chan
 });
 
 test("a tap that started the app opens its session, once", async () => {
-  device.getLastNotificationResponse.mockReturnValueOnce(TAP);
+  device.getLastNotificationResponse.mockReturnValueOnce(await tapOn(COURT_CALL));
   await openApp();
   await see("Not on this phone yet");
   expect(screen).toHavePathname(`/session/${SESSION_ID}`);
   expect(device.clearLastNotificationResponse).toHaveBeenCalled();
 });
 
-test("a tap while the app runs opens its session", async () => {
+test.each([
+  ["session", COURT_CALL, `/session/${SESSION_ID}`],
+  ["event", { ...COURT_CALL, kind: "event_change", eventCode: "ABC234" }, "/event/ABC234"]
+])("a tap while the app runs opens its %s", async (_, notice, page) => {
   await openApp();
   await see("Quick start");
-  act(() => device.addNotificationResponseReceivedListener.mock.lastCall[0](TAP));
-  await see("Not on this phone yet");
+  const tap = await tapOn(notice);
+  await act(async () => device.addNotificationResponseReceivedListener.mock.lastCall[0](tap));
+  expect(screen).toHavePathname(page);
 });

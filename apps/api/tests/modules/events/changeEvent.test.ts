@@ -25,7 +25,11 @@ test("a new time or venue keeps the code and the entries, and those who hold a p
   await ok(change(event, fields));
   const seen = await ok(ann.get(`/events/${event.code}`));
   assert.deepEqual(seen, { ...seen, ...fields, joinedCount: 2, myState: "joined" });
-  assert.deepEqual(await Promise.all([ann, bo, host].map(noticesOf)), [["New start time and venue"], [], []]);
+  assert.deepEqual(await Promise.all([ann, bo, host].map(noticesOf)), [
+    ["New start time and venue: Moved"],
+    [],
+    []
+  ]);
 });
 
 test("more places reopen a full event, and the capacity can't fall below those who joined", async () => {
@@ -52,6 +56,20 @@ test("those who joined are told of a cancellation, after which nothing can be ch
   const event = await postNewEvent(host);
   await ok(join(ann, event));
   await ok(host.post(`/sessions/${event.sessionId}/cancel`));
-  assert.deepEqual(await noticesOf(ann), ["Event cancelled"]);
+  assert.deepEqual(await noticesOf(ann), [`Event cancelled: ${event.title}`]);
   assert.equal((await change(event, { title: "Back on" })).status, 410);
+});
+
+test("a notice names and leads to its event, and loses the title that a deleted host typed", async () => {
+  const [eve, ann] = await signUpMany(server, 2);
+  const event = await postNewEvent(eve, { title: "Eve's night" });
+  await ok(join(ann, event));
+  const socket = await ann.connect();
+  await ok(eve.post(`/sessions/${event.sessionId}/cancel`));
+  const { notice } = await socket.next("notice");
+  assert.deepEqual([notice.title, notice.eventCode], ["Event cancelled: Eve's night", event.code]);
+  assert.deepEqual((await ok(ann.get("/notices"))).items, [notice]);
+
+  await ok(eve.delete("/me"));
+  assert.deepEqual(await noticesOf(ann), ["Event cancelled: Past event"]);
 });

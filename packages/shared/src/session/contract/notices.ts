@@ -2,17 +2,19 @@ import * as z from "zod";
 
 import { idSchema, instantSchema } from "../../common/index.ts";
 
-/** Its text names nobody, so that a deleted account leaves no trace in other people's notices. */
+/** Its stored text names nobody, so that a deleted account leaves no trace in other people's notices. */
 export const noticeSchema = z.object({
   id: idSchema,
   kind: z.enum(["next_court", "score_conflict", "round_conflict", "handover", "event_change"]),
   sessionId: idSchema.nullable(),
+  /** The event that an `event_change` is about. */
+  eventCode: z.string().optional(),
   title: z.string(),
   body: z.string(),
   createdAt: instantSchema
 });
 export type Notice = z.infer<typeof noticeSchema>;
-export type NewNotice = Omit<Notice, "id" | "createdAt"> & { profileId: string };
+export type NewNotice = Omit<Notice, "id" | "eventCode" | "createdAt"> & { profileId: string };
 
 /** Sent on the person's own topic. */
 export interface NoticeMessage {

@@ -5,11 +5,17 @@ import { sendNotices } from "../../notices/application/notices.ts";
 import { toPostedEvent } from "../domain/eventRecord.ts";
 import { announceEvent, checkDetails, hostsOnly, lockEvent, requireEvent } from "./events.ts";
 
-/** The text leaves out the event's title, which may hold its host's name. */
-export const tellEntrants = (deps: Deps, profileIds: string[], title: string, body: string) =>
+/** The event's title is added to `title` when a notice is read. */
+export const tellEntrants = (
+  deps: Deps,
+  sessionId: string,
+  profileIds: string[],
+  title: string,
+  body: string
+) =>
   sendNotices(
     deps,
-    profileIds.map((profileId) => ({ profileId, kind: "event_change", sessionId: null, title, body }))
+    profileIds.map((profileId) => ({ profileId, kind: "event_change", sessionId, title, body }))
   );
 
 /** What changes a player's plans. */
@@ -33,7 +39,14 @@ export function changeEvent(deps: Deps, viewerId: string, id: string, details: E
     announceEvent(tx, id, [viewerId, ...holderIds]);
     const moves = listMoves(event, details).join(" and ");
     const others = holderIds.filter((it) => it !== viewerId);
-    if (moves) await tellEntrants(tx, others, `New ${moves}`, `Event ${code} has changed. Find it on Home.`);
+    if (moves)
+      await tellEntrants(
+        tx,
+        event.sessionId,
+        others,
+        `New ${moves}`,
+        `Event ${code} has changed. Find it on Home.`
+      );
     return toPostedEvent(await requireEvent(tx, viewerId, "id", id));
   });
 }

@@ -28,7 +28,13 @@ async function followSession(
   const holderIds = entries.filter(([, state]) => holdsPlace(state)).map(([profileId]) => profileId);
   if (before.status !== "cancelled" && after.status === "cancelled") {
     const others = holderIds.filter((id) => id !== before.hostId);
-    await tellEntrants(tx, others, "Event cancelled", "The host has called off an event that you joined.");
+    await tellEntrants(
+      tx,
+      after.id,
+      others,
+      "Event cancelled",
+      "The host has called off an event that you joined."
+    );
   }
   const isNews = before.status !== after.status || before.hostId !== after.hostId;
   announceEvent(tx, eventId, isNews ? holderIds.concat(after.hostId ?? []) : []);
@@ -37,13 +43,15 @@ async function followSession(
 /** Keeps entries in step with what the host does on court, such as sending someone home. */
 export async function followSessions(tx: Deps, changes: Transition[]) {
   const events = await tx.stores.events.listOfSessions(changes.map(({ after }) => after.id));
-  const hostlessIds = [];
+  const orphaned = changes.filter(({ before, after }) => before.hostId && !after.hostId);
+  const hostlessIds = events
+    .filter((event) => orphaned.some(({ after }) => after.id === event.sessionId))
+    .map((event) => event.id);
+  // The title was typed by a host whose account is now deleted. It goes before any notice can show it.
+  if (hostlessIds.length > 0) await tx.stores.events.change(hostlessIds, { title: "Past event" });
   for (const change of changes) {
     for (const { id, states } of events.filter((event) => event.sessionId === change.after.id)) {
       await followSession(tx, change, id, states);
-      if (change.before.hostId && !change.after.hostId) hostlessIds.push(id);
     }
   }
-  // The title was typed by a host whose account is now deleted.
-  if (hostlessIds.length > 0) await tx.stores.events.change(hostlessIds, { title: "Past event" });
 }

@@ -8,8 +8,7 @@ export async function sendNotices(deps: Deps, notices: NewNotice[]) {
   if (notices.length === 0) return;
   const createdAt = deps.now().toISOString();
   const rows = notices.map((notice) => ({ ...notice, id: randomUUID(), createdAt }));
-  await deps.stores.notices.add(rows);
-  for (const { profileId, ...notice } of rows) {
+  for (const { profileId, ...notice } of await deps.stores.notices.add(rows)) {
     deps.publish<NoticeMessage>(personTopic(profileId), { type: "notice", notice });
   }
 }
