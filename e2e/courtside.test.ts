@@ -5,22 +5,11 @@ import { after, test } from "node:test";
 import { eventually, ok } from "../apps/api/tests/support/client.ts";
 import { startTestServer } from "../apps/api/tests/support/testServer.ts";
 import { startBrowser } from "./support/browser.ts";
+import { FAKE_RECOGNIZER, saySomething } from "./support/voice.ts";
 
 const open = await startBrowser();
 const server = await startTestServer();
 after(server.close);
-
-// Stands in for the browser's recognizer, under the real library: on release it reports `window.heard`.
-const FAKE_RECOGNIZER = `window.webkitSpeechRecognition = class extends EventTarget {
-  start() {}
-  abort() {}
-  stop() {
-    const results = [Object.assign([{ transcript: window.heard, confidence: 1 }], { isFinal: true })];
-    const [type, detail] = window.heard ? ["result", { resultIndex: 0, results }] : ["error", { error: "not-allowed" }];
-    this.dispatchEvent(Object.assign(new Event(type), detail));
-    this.dispatchEvent(new Event("end"));
-  }
-}`;
 
 async function startGame() {
   const [host, ann] = [await server.signUp("Host"), await server.signUp("Ann")];
@@ -44,14 +33,7 @@ async function openScoreSheet(person, path) {
   const phone = await open(server, { person, path });
   await phone.page.evaluate(FAKE_RECOGNIZER);
   await phone.tap("Enter score");
-  async function say(words) {
-    await phone.page.evaluate((heard) => void (window.heard = heard), words);
-    await phone.page.getByRole("button", { name: "Hold to say the score" }).hover();
-    await phone.page.mouse.down();
-    await phone.see("Listening…");
-    await phone.page.mouse.up();
-  }
-  return { ...phone, say };
+  return { ...phone, say: (words) => saySomething(phone, words) };
 }
 
 test("a player's spoken score is shown for confirmation, then stored, and the host sees it", async () => {
