@@ -1,11 +1,12 @@
-import { toSessionSummary, type SessionSummary } from "@pickleball/shared";
+import {
+  LISTED_STATUSES,
+  toSessionSummary,
+  type SessionListKind,
+  type SessionSummary
+} from "@pickleball/shared";
 
 import { listLocalSessions } from "./projection";
 import type { SyncState } from "./syncState";
-
-export type SessionListKind = "active" | "past";
-
-const kindOf = ({ status }: SessionSummary) => (status === "draft" || status === "live" ? "active" : "past");
 
 /**
  * The server's list with this phone's own news, newest first. Without a list (no signal), the cached sessions
@@ -29,6 +30,6 @@ export function mergeSummaries(
     }
   }
   return [...merged.values()]
-    .filter((summary) => kindOf(summary) === kind)
+    .filter((summary) => LISTED_STATUSES[kind].includes(summary.status))
     .sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt));
 }

@@ -147,6 +147,14 @@ test("my sessions come newest first in pages, and their players are offered agai
   assert.equal(second.nextCursor, null);
   assert.deepEqual((await ok(me.get("/sessions?state=past"))).items, []);
   assert.equal((await ok(me.get("/players/recent"))).items.map(({ name }) => name).join(), "al,Bea");
+
+  const { id } = await ok(me.post("/sessions", { players: [{ guestName: "Al" }, ...accounts(me)] }));
+  await ok(me.post(`/sessions/${id}/start`));
+  const list = async (state) => (await ok(me.get(`/sessions?state=${state}`))).items.map((it) => it.id);
+  assert.deepEqual(
+    [await list("live"), await list("draft"), await list("active")],
+    [[id], ids, [id, ...ids]]
+  );
 });
 
 test("a time limit ends a session with nobody's help, once its games are over", async () => {

@@ -41,8 +41,8 @@ function CompetitionList<Item>({ title, query, empty, children }: ListProps<Item
 export function CompeteScreen() {
   const leagues = useLeaguesInfiniteQuery();
   const tournaments = useMyTournaments();
-  const active = useSessionList("active").items;
-  const isLive = (id: string) => active.some((session) => session.id === id && session.status === "live");
+  const live = useSessionList("live").items;
+  const isLive = (id: string) => live.some((session) => session.id === id);
 
   const footer = (
     <Row>

@@ -17,27 +17,23 @@ import {
 import { useSessionList } from "@/hooks/session/useSessionList";
 import { useMe } from "@/hooks/useMe";
 
-import { ActiveSessionCard, PastSessionRow } from "./SessionRows";
+import { ActiveSessions } from "./ActiveSessions";
+import { PastSessionRow } from "./SessionRows";
 import { listSomeNames } from "./sessionWords";
 
 const PAST_SHOWN = 3;
 
 export function HomeScreen() {
   const me = useMe();
-  const active = useSessionList("active");
+  const live = useSessionList("live");
+  const drafts = useSessionList("draft");
   const past = useSessionList("past");
   const last = past.items.find((it) => it.hostId === me.id && it.status === "finished");
   return (
     <Screen wide place="tab" title="Home">
       <Columns>
         <>
-          {active.items.length > 0 && (
-            <Section title="Active sessions">
-              {active.items.map((session) => (
-                <ActiveSessionCard key={session.id} session={session} />
-              ))}
-            </Section>
-          )}
+          <ActiveSessions live={live} drafts={drafts} />
           <Column gap={8}>
             <Button
               kind="primary"
@@ -73,7 +69,7 @@ export function HomeScreen() {
               </RowGroup>
             </Section>
           )}
-          {active.items.length + past.items.length === 0 &&
+          {live.items.length + drafts.items.length + past.items.length === 0 &&
             (past.isLoading ? (
               <Loading />
             ) : (

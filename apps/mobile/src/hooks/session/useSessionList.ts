@@ -1,8 +1,8 @@
-import type { ChangedMessage, Page, SessionSummary } from "@pickleball/shared";
+import type { ChangedMessage, Page, SessionListKind, SessionSummary } from "@pickleball/shared";
 import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useSelector } from "react-redux";
 
-import { mergeSummaries, type SessionListKind } from "../../sync/mergeSummaries";
+import { mergeSummaries } from "../../sync/mergeSummaries";
 import { useSyncClient } from "../../sync/SyncContext";
 import type { SyncRoot } from "../../sync/syncSlice";
 import type { SyncState } from "../../sync/syncState";
@@ -48,6 +48,7 @@ export function useSessionList(kind: SessionListKind) {
     isLoading: !listed && !isError && items.length === 0,
     isError,
     refetch,
+    hasMore: Boolean(listed?.nextCursor),
     loadMore: () => void (listed?.nextCursor && load(listed))
   };
 }

@@ -59,8 +59,17 @@ export const sessionSummarySchema = sessionHeadSchema
   });
 export type SessionSummary = z.infer<typeof sessionSummarySchema>;
 
-/** GET /sessions, newest first. "active" is draft or live, and "past" is finished or cancelled. */
-export const sessionListQuery = pageQuery.extend({ state: z.enum(["active", "past"]).optional() });
+const sessionListSchema = z.enum(["live", "draft", "active", "past"]);
+export type SessionListKind = z.infer<typeof sessionListSchema>;
+export const LISTED_STATUSES: Record<SessionListKind, SessionSummary["status"][]> = {
+  live: ["live"],
+  draft: ["draft"],
+  active: ["draft", "live"],
+  past: ["finished", "cancelled"]
+};
+
+/** GET /sessions, newest first. */
+export const sessionListQuery = pageQuery.extend({ state: sessionListSchema.optional() });
 
 export const standingRowSchema = z.object({
   /** A session player's id, or a team's. */

@@ -2,14 +2,14 @@ import {
   cutPage,
   idSchema,
   instantSchema,
+  LISTED_STATUSES,
   MAX_SESSION_PLAYERS,
   Refusal,
   SUMMARY_NAME_COUNT,
   toSessionSummary,
   wholePage,
   type RecentPlayer,
-  type sessionListQuery,
-  type SessionStatus
+  type sessionListQuery
 } from "@pickleball/shared";
 import * as z from "zod";
 
@@ -17,10 +17,6 @@ import type { Deps } from "../../../deps.ts";
 
 const RECENT_SESSIONS = 20;
 const MAX_RECENT_PLAYERS = 200;
-const STATUSES: Record<"active" | "past", SessionStatus[]> = {
-  active: ["draft", "live"],
-  past: ["finished", "cancelled"]
-};
 const cursorSchema = z.tuple([instantSchema, idSchema]);
 
 function readCursor(cursor: string) {
@@ -31,7 +27,7 @@ function readCursor(cursor: string) {
 
 export async function listSessions(deps: Deps, viewerId: string, query: z.infer<typeof sessionListQuery>) {
   const rows = await deps.stores.sessionLists.list(viewerId, {
-    statuses: query.state && STATUSES[query.state],
+    statuses: query.state && LISTED_STATUSES[query.state],
     after: query.cursor ? readCursor(query.cursor) : undefined,
     limit: query.limit + 1,
     playerLimit: SUMMARY_NAME_COUNT
