@@ -28,9 +28,9 @@ export function useScratchFolder() {
 }
 
 /** The settings for an empty database: on PostgreSQL when the tests have one, else embedded. */
-export async function useStorage() {
+export async function useStorage(isPostgres = Boolean(POSTGRES_URL)) {
   const DATA_DIR = useScratchFolder();
-  if (!POSTGRES_URL) return { environment: { DATA_DIR }, drop: async () => {} };
+  if (!isPostgres) return { environment: { DATA_DIR }, drop: async () => {} };
   const { url, drop } = await createPostgresDatabase();
   return { environment: { DATA_DIR, DATABASE_URL: url }, drop };
 }
