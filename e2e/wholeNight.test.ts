@@ -57,10 +57,27 @@ test("a member from outside the session comes on as a substitute", async () => {
   await phone.tap("Court 1 options");
   await phone.tap("Substitute");
   await phone.tap("Ann");
-  await phone.fill("Someone new", "priya");
+  await phone.fill("Name", "priya");
   await phone.tap(/^Priya Nair/);
   await until(({ players }) => players.some((it) => it.profileId === member.id));
   await (await open(server, { person: member, path })).see("Your game");
+});
+
+test("a long bench is cut short, and typing finds the rest", async () => {
+  const players = Array.from({ length: 30 }, (_, index) => ({ guestName: `Guest ${index + 10}` }));
+  const { path, read, until } = await hostSession(host, { format: "smart_open", players });
+  const before = await read();
+  const [{ games, bench }] = before.rounds;
+  const outgoing = before.players.find(({ id }) => id === games[0].sideA[0]);
+  const incoming = before.players.findLast(({ id }) => bench.includes(id));
+  const phone = await open(server, { person: host, path });
+  for (const step of ["Court 1 options", "Substitute"]) await phone.tap(step);
+  await phone.see("Who comes off?");
+  await phone.tap(outgoing.name);
+  await phone.see("Type a name to find any of 6 more.");
+  await phone.fill("Name", incoming.name);
+  await phone.tap(`${incoming.name} Off court`);
+  await until(({ rounds }) => rounds[0].games[0].sideA.includes(incoming.id));
 });
 
 test("Share hands the browser's share sheet a picture, without the round that was never played", async () => {

@@ -9,7 +9,7 @@ import { useState } from "react";
 
 import { CandidateRows } from "@/components/players/CandidateRows";
 import { toNewPlayer } from "@/components/players/pickedPlayer";
-import { Button, Field, ListRow, RowGroup, Section, Segments, Sheet, Unsaved } from "@/components/ui";
+import { Button, Field, ListRow, RowGroup, Section, Segments, Sheet, Text, Unsaved } from "@/components/ui";
 import { useSuggestions } from "@/hooks/setup/useSuggestions";
 import { newId } from "@/platform/newId";
 
@@ -17,6 +17,7 @@ import { useLive } from "../LiveContext";
 import { useLiveGame } from "../useLiveGame";
 
 const WHEREABOUTS = { active: "Off court", resting: "Resting", left: "Had left" };
+const MOST_LISTED = 20;
 const REASONS = [
   { value: "left", label: "Leaving" },
   { value: "resting", label: "Taking a rest" }
@@ -53,8 +54,8 @@ function IncomingSheet({ game: seen, outgoing }: { game: Game; outgoing: Session
       <Unsaved when={wanted !== ""} />
       <Segments label="Why they come off" options={REASONS} value={outPresence} onChange={setOutPresence} />
       <Field
-        label="Someone new"
-        hint="Type a guest's name, or search members."
+        label="Name"
+        hint="Search players and members, or type a new guest."
         autoCapitalize="words"
         autoCorrect={false}
         value={name}
@@ -66,7 +67,7 @@ function IncomingSheet({ game: seen, outgoing }: { game: Game; outgoing: Session
       {free.length > 0 && (
         <Section title="In this session">
           <RowGroup>
-            {free.map((it) => (
+            {free.slice(0, MOST_LISTED).map((it) => (
               <ListRow
                 key={it.id}
                 title={it.name}
@@ -75,6 +76,9 @@ function IncomingSheet({ game: seen, outgoing }: { game: Game; outgoing: Session
               />
             ))}
           </RowGroup>
+          {free.length > MOST_LISTED && (
+            <Text tone="muted">Type a name to find any of {free.length - MOST_LISTED} more.</Text>
+          )}
         </Section>
       )}
       {outsiders.length > 0 && (
