@@ -19,7 +19,7 @@ import type { Settings } from "./settings.ts";
 const MOST_UPLOAD_MS = 180_000;
 const MAX_BODY_BYTES = 256 * 1024;
 
-export type Replacements = Partial<Pick<Deps, "now" | "sendMail" | "features"> & { database: Database }>;
+type Replacements = Partial<Pick<Deps, "now" | "sendMail" | "features"> & { database: Database }>;
 
 export async function startServer(settings: Settings, { database: given, ...services }: Replacements = {}) {
   const transit = planTransit(settings);

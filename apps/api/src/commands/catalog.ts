@@ -6,7 +6,7 @@ export interface Invocation {
   flags: string[];
 }
 
-export interface Command {
+interface Command {
   /** What follows the name. The arguments are checked against it: `[FILE]` may be left out, `[--flag]` is a flag. */
   usage?: string;
   summary: string;

@@ -17,7 +17,7 @@ export interface RouteInput<Params = unknown, Query = unknown, Body = unknown, V
   reply: FastifyReply;
 }
 
-export interface RouteLimit<Input> extends RateLimit {
+interface RouteLimit<Input> extends RateLimit {
   /** Whom it counts. The default is the signed-in person, else the client's address. */
   by?(input: Input): string;
   /** Counts only refused requests, as for guessed codes. */

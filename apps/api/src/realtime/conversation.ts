@@ -18,7 +18,7 @@ const MAX_TOPICS = 64;
 const TRY_AGAIN_LATER = 1013;
 const typedSchema = z.object({ type: z.string() });
 
-export interface Line {
+interface Line {
   send(text: string): void;
   close(code: number): void;
   /** Closes it shortly, so that the phone comes back and catches up. */

@@ -9,7 +9,7 @@ export interface ServerCall {
   body?: unknown;
 }
 
-export type Answer<Data> = { data: Data; error?: undefined } | { data?: undefined; error: Failure };
+type Answer<Data> = { data: Data; error?: undefined } | { data?: undefined; error: Failure };
 
 export async function callServer<Data>(
   serverUrl: string,

@@ -4,7 +4,7 @@ import { socket } from "@/realtime/socket";
 
 import { api, byCursor } from "./api";
 
-export const chatApi = api.injectEndpoints({
+const chatApi = api.injectEndpoints({
   endpoints: (build) => ({
     chats: build.infiniteQuery<Page<Conversation>, void, string | null>({
       infiniteQueryOptions: byCursor,

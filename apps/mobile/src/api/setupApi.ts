@@ -4,7 +4,7 @@ import { api } from "./api";
 
 const linkPath = (sessionId: string) => `/sessions/${sessionId}/link`;
 
-export const setupApi = api.injectEndpoints({
+const setupApi = api.injectEndpoints({
   endpoints: (build) => ({
     recentPlayers: build.query<Page<RecentPlayer>, void>({ query: () => "/players/recent" }),
     spectatorLink: build.query<SpectatorLink, string>({ query: linkPath, providesTags: ["SpectatorLink"] }),

@@ -21,7 +21,7 @@ export type VenueSearchParams = {
 
 const itemsOf = <Item>(page: Page<Item>) => page.items;
 
-export const venuesApi = api.injectEndpoints({
+const venuesApi = api.injectEndpoints({
   endpoints: (build) => ({
     venues: build.infiniteQuery<VenuePage, VenueSearchParams, string | null>({
       infiniteQueryOptions: byCursor,

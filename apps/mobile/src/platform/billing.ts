@@ -6,7 +6,7 @@ export interface Offering {
 }
 
 /** What a store's billing library would sit behind. An entitlement is the id of the offering that grants it. */
-export interface Billing {
+interface Billing {
   offerings(): Promise<Offering[]>;
   purchase(id: string): Promise<string[]>;
   restore(): Promise<string[]>;

@@ -5,8 +5,7 @@ const ANSWER_WITHIN_MS = 6_000;
 const FIRST_RETRY_MS = 250;
 const LONGEST_RETRY_MS = 8_000;
 
-export type SocketEvent =
-  { kind: "message"; message: SocketMessage } | { kind: "lost" } | { kind: "refused" };
+type SocketEvent = { kind: "message"; message: SocketMessage } | { kind: "lost" } | { kind: "refused" };
 
 /** One socket that comes back by itself. It is open while someone is signed in or a topic is followed. */
 export function createSocket(url: string) {

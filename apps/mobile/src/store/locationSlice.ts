@@ -4,7 +4,7 @@ import { createAsyncThunk, createSlice } from "@reduxjs/toolkit";
 import { locateDevice } from "@/platform/location";
 import type { LocationOutcome } from "@/platform/locationOutcome";
 
-export type DeviceLocation = LocationOutcome | { status: "unasked" | "locating" | "setAside" };
+type DeviceLocation = LocationOutcome | { status: "unasked" | "locating" | "setAside" };
 
 /** The exact position goes no further than this. */
 export const findDevice = createAsyncThunk("location/find", async (): Promise<LocationOutcome> => {

@@ -18,7 +18,7 @@ import { createSyncClient } from "./syncClient";
 /** About a frame: a draw that paused after every slice would spend its time waiting on timers. */
 const DRAW_BURST_MS = 16;
 
-export interface DeviceAlerts {
+interface DeviceAlerts {
   askPermission(): Promise<void>;
   raise(notice: Notice): Promise<void>;
 }

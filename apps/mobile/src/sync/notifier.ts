@@ -1,7 +1,7 @@
 import type { Notice } from "@pickleball/shared";
 
 /** Push sits behind this, so that a vendor's version can take the local one's place. */
-export interface Notifier {
+interface Notifier {
   /** Asks for leave to notify, if that has not been answered yet. */
   register(): Promise<void>;
   /** Gives the way to stop listening. */

@@ -36,7 +36,7 @@ export async function loadSessions(storage: SyncStorage, profileId: string, ids:
   return (await Promise.all(keys.map((key) => readSession(storage, key)))).flat();
 }
 
-export type SavedQueue = Omit<SavedSync, "confirmed"> & { sessionIds: string[] };
+type SavedQueue = Omit<SavedSync, "confirmed"> & { sessionIds: string[] };
 
 export async function loadQueue(storage: SyncStorage, profileId: string): Promise<SavedQueue | null> {
   const [row] = await storage.multiGet([queueKey(profileId)]);

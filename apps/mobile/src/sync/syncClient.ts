@@ -21,7 +21,7 @@ import type { Ledger } from "./ledger";
 import { projectSession } from "./projection";
 import { withDelta, withQueued } from "./syncState";
 
-export interface SyncDeps extends CourierDeps {
+interface SyncDeps extends CourierDeps {
   /** Ids that sort by the time given, so that one phone's entries keep their order in a tie. */
   newId(msecs: number): string;
   /** Awaited between slices of a draw, to let the screen breathe. */
@@ -134,5 +134,3 @@ export function createSyncClient(ledger: Ledger, deps: SyncDeps) {
     }
   };
 }
-
-export type SyncClient = ReturnType<typeof createSyncClient>;

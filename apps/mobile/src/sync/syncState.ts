@@ -10,7 +10,7 @@ import {
   type SyncRequest
 } from "@pickleball/shared";
 
-export const MAX_CACHED_SESSIONS = 20;
+const MAX_CACHED_SESSIONS = 20;
 /** About 2 MB. A browser stores 5 MB and Android 6, and the outbox must always fit. */
 const MAX_CACHED_GAMES = 2400;
 

@@ -18,7 +18,7 @@ const dark = {
   scrim: "rgba(2, 6, 23, 0.7)"
 };
 
-export type Palette = typeof dark;
+type Palette = typeof dark;
 
 // Lime, amber and green are too pale for text on white, so text takes a darker shade of each.
 const light: Palette = {

@@ -19,7 +19,7 @@ export type Profile = z.infer<typeof profileSchema>;
 export const personSchema = profileSchema.pick({ id: true, displayName: true, skill: true, photoUrl: true });
 export type Person = z.infer<typeof personSchema>;
 
-export const displayNameSchema = typedText("Your name", 2, 40);
+const displayNameSchema = typedText("Your name", 2, 40);
 
 /** A field that is left out keeps its value; null clears it. */
 export const profileChangeSchema = z

@@ -6,7 +6,7 @@ import { teamSchema } from "./team.ts";
 import { competitionRulesShape } from "./tournament.ts";
 
 export const MAX_LEAGUE_WEEKS = 52;
-export const MAX_LEAGUE_ADMINS = 10;
+const MAX_LEAGUE_ADMINS = 10;
 export const WEEKDAY_NAMES = ["Sunday", "Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday"];
 
 export const leagueTopic = (id: string) => `league:${id}`;

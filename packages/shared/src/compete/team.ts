@@ -43,7 +43,7 @@ export const teamSchema = rosterSchema.extend({
   /** The members who have an account. */
   memberIds: z.array(idSchema)
 });
-export type Team = z.infer<typeof teamSchema>;
+type Team = z.infer<typeof teamSchema>;
 
 export const toTeam = (roster: Roster, owner: { leagueId: string } | { tournamentId: string }): Team => ({
   ...roster,

@@ -15,7 +15,7 @@ export interface Best {
   gaps: number;
 }
 
-export function snapshot(schedule: Schedule): Best {
+function snapshot(schedule: Schedule): Best {
   const { seats, mates, gaps } = schedule;
   return { seats: seats.slice(), cost: schedule.cost(), mates: mates.total, gaps };
 }

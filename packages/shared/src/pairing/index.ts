@@ -1,3 +1,3 @@
-export { rotationPlanSchema, type RotationPlan } from "./plan.ts";
+export { rotationPlanSchema } from "./plan.ts";
 export { searchRotation } from "./searchRotation.ts";
-export type { Matchup, RotationDraw, RotationPlayer, RotationRequest } from "./types.ts";
+export type { Matchup, RotationPlayer } from "./types.ts";

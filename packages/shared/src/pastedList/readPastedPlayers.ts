@@ -5,12 +5,12 @@ import { mayBeTitle } from "./titles.ts";
 
 export const MAX_PASTED_LENGTH = 30_000;
 
-export interface PastedPlayer {
+interface PastedPlayer {
   name: string;
   skill: number | null;
 }
 
-export interface PastedList {
+interface PastedList {
   players: PastedPlayer[];
   /** Whatever was left out, changed or could be read another way, for the person to check. */
   notes: string[];

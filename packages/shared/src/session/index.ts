@@ -31,7 +31,7 @@ export { listRoundConflicts, type RoundConflict } from "./engine/versions.ts";
 
 export * from "./formats/bracket.ts";
 export { isKnockout } from "./formats/teams.ts";
-export { scheduleRoundRobin, type Fixture } from "./formats/fixtures.ts";
+export { scheduleRoundRobin } from "./formats/fixtures.ts";
 export { formatLabel } from "./formats/index.ts";
 export { listCourtStyles } from "./formats/singleCourt.ts";
 

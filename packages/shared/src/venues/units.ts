@@ -1,4 +1,4 @@
-export type DistanceUnit = "mi" | "km";
+type DistanceUnit = "mi" | "km";
 
 export const KM_PER_MILE = 1.609344;
 

@@ -22,7 +22,6 @@ const RADIUS_RULE = "The distance must be a number of kilometres, 0 or more";
 export const nearSchema = numberList("Write near as lat,lng or lat,lng,km", 2, 3)
   .transform(([lat = NaN, lng = NaN, km]): GeoPoint & { km?: number } => ({ lat, lng, km }))
   .pipe(geoPointSchema.extend({ km: z.number(RADIUS_RULE).min(0, RADIUS_RULE).optional() }));
-export type Near = z.infer<typeof nearSchema>;
 
 /** The one way that the app writes `near`, so that no exact position leaves the phone. */
 export function toNearParam(point: GeoPoint, km?: number): string {

@@ -24,7 +24,7 @@ import { Text } from "./Text";
 import { ToastFloor } from "./Toasts";
 import { UnsavedCount, useLeaving } from "./Unsaved";
 
-export interface ScreenProps {
+interface ScreenProps {
   title: string;
   subtitle?: string;
   /** A tab has no Back and sits on the tab bar. A root has no Back either. */

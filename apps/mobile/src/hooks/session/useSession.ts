@@ -10,7 +10,7 @@ import { useDueIntent } from "./useDueIntent";
 import { useLiveUpdates } from "./useLiveUpdates";
 
 /** "offline": it isn't on this phone and the server can't be reached. */
-export type SessionLoadStatus = "ready" | "loading" | "missing" | "offline";
+type SessionLoadStatus = "ready" | "loading" | "missing" | "offline";
 
 function selectStatus({ sync }: SyncRoot, sessionId: string, session?: Session): SessionLoadStatus {
   if (session) return "ready";

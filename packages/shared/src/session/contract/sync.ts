@@ -29,12 +29,11 @@ export const syncRequestSchema = z.object({
 });
 export type SyncRequest = z.infer<typeof syncRequestSchema>;
 
-export const commandOutcomeSchema = z.object({
+const commandOutcomeSchema = z.object({
   id: idSchema,
   /** Null when it was accepted, now or earlier. */
   refusal: problemSchema.nullable()
 });
-export type CommandOutcome = z.infer<typeof commandOutcomeSchema>;
 
 export const syncReplySchema = z.object({
   outcomes: z.array(commandOutcomeSchema),

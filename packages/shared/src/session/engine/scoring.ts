@@ -7,7 +7,7 @@ import { isSessionHost, SERVER_ACTOR, type CommandContext } from "./context.ts";
 import { isGameOver, isSameSide, lineupIds, requireGame, withGames, withRounds } from "./lookup.ts";
 import { withScoredRound } from "./versions.ts";
 
-export type GameCommand = CommandOf<"score" | "forfeit" | "voidGame">;
+type GameCommand = CommandOf<"score" | "forfeit" | "voidGame">;
 
 const isLater = (a: FinalEntry, b: FinalEntry) =>
   a.enteredAt === b.enteredAt ? a.id > b.id : a.enteredAt > b.enteredAt;

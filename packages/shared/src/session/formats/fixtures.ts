@@ -7,7 +7,7 @@ export interface Fixture {
  * Every pair once, by the circle method. In this order no team comes up again until nearly all the others
  * have, so cutting the list into slots books nobody twice and spreads the rests evenly.
  */
-export function listRoundRobin(teamIds: string[]): Fixture[] {
+function listRoundRobin(teamIds: string[]): Fixture[] {
   const circle = teamIds.length % 2 === 0 ? teamIds.slice(1) : teamIds;
   const hub = teamIds.length % 2 === 0 ? teamIds[0] : undefined;
   const at = (index: number) => circle[(index + circle.length) % circle.length] as string;

@@ -3,9 +3,9 @@ import { and, eq, getTableColumns, inArray, isNotNull, sql } from "drizzle-orm";
 import type { Db } from "../../../database/types.ts";
 import { conversationMembers as members, conversations } from "./tables.ts";
 
-export type ConversationRow = typeof conversations.$inferSelect;
+type ConversationRow = typeof conversations.$inferSelect;
 
-export const isMembership = (conversationId: string, profileId: string) =>
+const isMembership = (conversationId: string, profileId: string) =>
   and(eq(members.conversationId, conversationId), eq(members.profileId, profileId));
 
 /** A conversation's members, longest-standing first. */

@@ -17,7 +17,7 @@ import { noSuchSession } from "./access.ts";
 import { holdActor, type Actor } from "./holdActor.ts";
 import { addStep, saveSteps, type Saved } from "./saveSession.ts";
 
-export interface Queue extends Pick<Actor, "actorId" | "queued"> {
+interface Queue extends Pick<Actor, "actorId" | "queued"> {
   sessionId: string;
   commands: SessionCommand[];
 }

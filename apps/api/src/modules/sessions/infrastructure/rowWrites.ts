@@ -9,7 +9,7 @@ import { compareMembers } from "../domain/members.ts";
 import { scoreEntries, sessionCommands, sessionGames, sessionMembers, sessionRounds } from "./tables.ts";
 
 /** A statement that has not been sent, or false where there is nothing to write. */
-export type Write = SQLWrapper | false;
+type Write = SQLWrapper | false;
 
 type Removal = { sessionId: string; removedIds: string[] };
 

@@ -11,7 +11,7 @@ export interface Town extends GeoPoint {
   population: number;
 }
 
-export interface Zip extends Omit<Town, "population"> {
+interface Zip extends Omit<Town, "population"> {
   zip: string;
 }
 

@@ -15,7 +15,7 @@ import { readSearch, type Catalog, type Reading } from "./readSearch.ts";
 
 const MOST_OTHER_PLACES = 4;
 
-export const playableCourts = (venue: Venue) => (venue.courtCount ?? 0) + venue.sharedCourtCount;
+const playableCourts = (venue: Venue) => (venue.courtCount ?? 0) + venue.sharedCourtCount;
 
 export function withDistance(venue: Venue, from: GeoPoint | undefined): Venue {
   return from ? { ...venue, distanceKm: greatCircleKm(from, venue) } : venue;

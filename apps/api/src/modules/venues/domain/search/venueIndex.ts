@@ -2,7 +2,7 @@ import type { Venue } from "@pickleball/shared";
 
 import { isWithinEdits, toWords, typoAllowance } from "../words.ts";
 
-export interface Entry {
+interface Entry {
   venue: Venue;
   nameKey: string;
   /** The words of its name and town. */
