@@ -20,11 +20,15 @@ export function runCommand(words, environment = {}, input = undefined) {
   });
 }
 
+const scratchFolders = [];
+process.once("exit", () => {
+  for (const folder of scratchFolders) rmSync(folder, { recursive: true, force: true });
+});
+
 /** Deleted when the process ends, by which time the servers that used it have been closed. */
 export function useScratchFolder() {
-  const folder = makeScratchFolder();
-  process.once("exit", () => rmSync(folder, { recursive: true, force: true }));
-  return folder;
+  scratchFolders.push(makeScratchFolder());
+  return scratchFolders.at(-1);
 }
 
 /** The settings for an empty database: on PostgreSQL when the tests have one, else embedded. */
