@@ -63,7 +63,7 @@ test("a member from outside the session comes on as a substitute", async () => {
   await (await open(server, { person: member, path })).see("Your game");
 });
 
-test("a long bench is cut short, and typing finds the rest", async () => {
+test("a long bench is cut short, and a typed name finds the player rather than adding a guest", async () => {
   const players = Array.from({ length: 30 }, (_, index) => ({ guestName: `Guest ${index + 10}` }));
   const { path, read, until } = await hostSession(host, { format: "smart_open", players });
   const before = await read();
@@ -75,9 +75,11 @@ test("a long bench is cut short, and typing finds the rest", async () => {
   await phone.see("Who comes off?");
   await phone.tap(outgoing.name);
   await phone.see("Type a name to find any of 6 more.");
-  await phone.fill("Name", incoming.name);
-  await phone.tap(`${incoming.name} Off court`);
-  await until(({ rounds }) => rounds[0].games[0].sideA.includes(incoming.id));
+  await phone.fill("Name", incoming.name.toUpperCase());
+  await phone.page.getByRole("button", { name: `${incoming.name} Off court` }).waitFor();
+  await phone.tap("Bring on");
+  const after = await until(({ rounds }) => rounds[0].games[0].sideA.includes(incoming.id));
+  assert.equal(after.players.length, 30);
 });
 
 test("Share hands the browser's share sheet a picture, without the round that was never played", async () => {

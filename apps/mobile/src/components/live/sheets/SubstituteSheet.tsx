@@ -43,7 +43,10 @@ function IncomingSheet({ game: seen, outgoing }: { game: Game; outgoing: Session
   const bringOn = (incoming: CommandOf<"substitute">["incoming"]) =>
     submit({ type: "substitute", gameId: game.id, outId: outgoing.id, incoming, outPresence });
 
-  function bringOnGuest() {
+  function bringOnTyped() {
+    const [namesake, ...others] = free.filter((it) => it.name.toLowerCase() === wanted);
+    if (others.length > 0) return setError("Several players have that name. Tap the right one.");
+    if (namesake) return void bringOn(namesake.id);
     const guestName = playerNameSchema.safeParse(name);
     setError(guestName.error?.issues[0]?.message);
     if (guestName.success) void bringOn({ id: newId(), guestName: guestName.data });
@@ -61,8 +64,8 @@ function IncomingSheet({ game: seen, outgoing }: { game: Game; outgoing: Session
         value={name}
         error={error}
         onChangeText={setName}
-        onSubmitEditing={bringOnGuest}
-        trailing={<Button label="Bring on" onPress={bringOnGuest} />}
+        onSubmitEditing={bringOnTyped}
+        trailing={<Button label="Bring on" onPress={bringOnTyped} />}
       />
       {free.length > 0 && (
         <Section title="In this session">
