@@ -61,5 +61,6 @@ test.each([
   await see("Quick start");
   const tap = await tapOn(notice);
   await act(async () => device.addNotificationResponseReceivedListener.mock.lastCall[0](tap));
+  if (notice === COURT_CALL) await see("Not on this phone yet");
   expect(screen).toHavePathname(page);
 });
