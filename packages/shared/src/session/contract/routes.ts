@@ -1,6 +1,6 @@
 import * as z from "zod";
 
-import { idSchema, instantSchema, pageQuery } from "../../common/index.ts";
+import { idSchema, instantSchema, timedPageQuery } from "../../common/index.ts";
 import { finalEntrySchema, gameSchema, roundSchema } from "../model/round.ts";
 import { sessionHeadSchema, sessionPlayerSchema, sessionSchema } from "../model/session.ts";
 import { afterRoundSchema, scoreFields } from "./commands.ts";
@@ -69,7 +69,7 @@ export const LISTED_STATUSES: Record<SessionListKind, SessionSummary["status"][]
 };
 
 /** GET /sessions, newest first. */
-export const sessionListQuery = pageQuery.extend({ state: sessionListSchema.optional() });
+export const sessionListQuery = timedPageQuery.extend({ state: sessionListSchema.optional() });
 
 export const standingRowSchema = z.object({
   /** A session player's id, or a team's. */

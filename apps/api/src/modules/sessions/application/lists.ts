@@ -1,34 +1,24 @@
 import {
   cutPage,
-  idSchema,
-  instantSchema,
   LISTED_STATUSES,
   MAX_SESSION_PLAYERS,
-  Refusal,
   SUMMARY_NAME_COUNT,
   toSessionSummary,
   wholePage,
   type RecentPlayer,
   type sessionListQuery
 } from "@pickleball/shared";
-import * as z from "zod";
+import type * as z from "zod";
 
 import type { Deps } from "../../../deps.ts";
 
 const RECENT_SESSIONS = 20;
 const MAX_RECENT_PLAYERS = 200;
-const cursorSchema = z.tuple([instantSchema, idSchema]);
-
-function readCursor(cursor: string) {
-  const { data } = cursorSchema.safeParse(cursor.split("_"));
-  if (!data) throw new Refusal("malformed", "That cursor is not valid");
-  return { createdAt: data[0], id: data[1] };
-}
 
 export async function listSessions(deps: Deps, viewerId: string, query: z.infer<typeof sessionListQuery>) {
   const rows = await deps.stores.sessionLists.list(viewerId, {
     statuses: query.state && LISTED_STATUSES[query.state],
-    after: query.cursor ? readCursor(query.cursor) : undefined,
+    after: query.cursor,
     limit: query.limit + 1,
     playerLimit: SUMMARY_NAME_COUNT
   });

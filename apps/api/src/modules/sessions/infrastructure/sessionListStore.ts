@@ -8,7 +8,7 @@ interface ListFilter {
   statuses?: SessionStatus[];
   hostedOnly?: boolean;
   /** The session that the page before ended with. */
-  after?: { createdAt: string; id: string };
+  after?: [createdAt: string, id: string];
   limit: number;
   playerLimit: number;
 }
@@ -36,7 +36,7 @@ export function createSessionListStore(db: Db) {
             eq(sessionMembers.profileId, profileId),
             statuses && inArray(sessions.status, statuses),
             hostedOnly ? eq(isHost, true) : undefined,
-            after && sql`(${sessionCreatedAt}, ${sessionId}) < (${after.createdAt}, ${after.id})`
+            after && sql`(${sessionCreatedAt}, ${sessionId}) < (${after[0]}, ${after[1]})`
           )
         )
         .orderBy(desc(sessionCreatedAt), desc(sessionId))
